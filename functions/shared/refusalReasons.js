@@ -1,0 +1,20 @@
+/** The values of `details.reason` in a callable's refusal. */
+export const REFUSAL_REASONS = {
+  invalidInput: 'invalidInput',
+  noHousehold: 'noHousehold',
+  notPlanOwner: 'notPlanOwner',
+  inviteUnknown: 'inviteUnknown',
+  inviteExpired: 'inviteExpired',
+  inviteRevoked: 'inviteRevoked',
+  inviteUsed: 'inviteUsed',
+  inviteOwn: 'inviteOwn',
+  alreadySharing: 'alreadySharing',
+  householdFull: 'householdFull',
+  partnerExists: 'partnerExists',
+  notPlaceholder: 'notPlaceholder',
+  scenarioUnknown: 'scenarioUnknown',
+  notScenarioCreator: 'notScenarioCreator',
+  scenarioIsBaseline: 'scenarioIsBaseline',
+  scenarioHasDecision: 'scenarioHasDecision',
+  recentSignInRequired: 'recentSignInRequired',
+};

@@ -1,0 +1,3 @@
+export { AppText } from './AppText';
+export { Icon } from './Icon';
+export { Touchable } from './Touchable';

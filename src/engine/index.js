@@ -1,0 +1,12 @@
+export {
+  calculateBracketRoom,
+  calculateIncomeTax,
+  calculateMarginalRate,
+  calculatePayrollTax,
+  calculateTaxes,
+  createPersonIncome,
+  createTaxRules,
+  getTaxYears,
+  isStateTaxEstimated,
+  itemizeTaxes,
+} from './tax';

@@ -1,0 +1,11 @@
+export { acceptInvite } from './acceptInvite.js';
+export { addPartner } from './addPartner.js';
+export { createHousehold } from './createHousehold.js';
+export { createInvite } from './createInvite.js';
+export { deleteScenario } from './deleteScenario.js';
+export { deleteUserData } from './deleteUserData.js';
+export { getInvite } from './getInvite.js';
+export { removePartner } from './removePartner.js';
+export { revokeInvite } from './revokeInvite.js';
+export { setBaselineScenario } from './setBaselineScenario.js';
+export { updateSharedSummary } from './updateSharedSummary.js';

@@ -25,8 +25,12 @@ function applyAgeDeductions(rules, taxReturn, recorder) {
   const limit = rules.state.ageDeduction.threshold;
   let virginiaIncome = taxReturn.stateIncome;
   for (let personIndex = 0; personIndex < people.length; personIndex += 1) {
-    const deduction = calculateAgeDeduction(rules, taxReturn, people[personIndex]);
-    recorder?.addLine('virginiaAgeDeduction', -deduction, { personIndex, limit });
+    const person = people[personIndex];
+    if (person.age < SENIOR_AGE) continue;
+
+    const deduction = calculateAgeDeduction(rules, taxReturn, person);
+    if (deduction === 0) recorder?.addZeroLine('virginiaAgeDeduction', { personIndex, limit });
+    else recorder?.addLine('virginiaAgeDeduction', -deduction, { personIndex, limit });
     virginiaIncome -= deduction;
   }
   return virginiaIncome;

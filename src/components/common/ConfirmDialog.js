@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { radii, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Button, ButtonRow } from './Button';
+import { Overlay } from './Overlay';
+
+/**
+ * Confirmation with `title`, `message` and optional children. The scrim and the Android back button
+ * call `onCancel`, except while `isBusy`. Use `BottomSheet` for anything that needs the keyboard.
+ */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation('common');
+  if (!isVisible) return null;
+
+  return (
+    <Overlay>
+      <Dialog visible dismissable={!isBusy} onDismiss={onCancel} style={styles.dialog}>
+        <View role="alertdialog" aria-label={title} style={styles.content}>
+          <ScrollView contentContainerStyle={styles.text}>
+            <AppText role="heading" variant="titleLarge">
+              {title}
+            </AppText>
+            {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+            {children}
+          </ScrollView>
+          <ButtonRow>
+            <Button
+              variant="tonal"
+              label={cancelLabel ?? t('actions.cancel')}
+              isDisabled={isBusy}
+              onPress={onCancel}
+            />
+            <Button
+              variant={isDestructive ? 'destructiveFilled' : 'gradient'}
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+          </ButtonRow>
+        </View>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderRadius: radii.sheet,
+  },
+  // Paper's Dialog adds the top margin to its first child.
+  content: { flexShrink: 1, gap: spacing.xl, padding: spacing.xxl, paddingTop: 0 },
+  text: { gap: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { ArithmeticPanel } from './ArithmeticPanel';
+import { BottomSheet } from './BottomSheet';
+import { Button, ButtonRow } from './Button';
+import { Hint } from './Hint';
+import { ListRow } from './ListRow';
+
+/**
+ * Explains one figure. `explanation` is null while the sheet is closed; otherwise it holds formatted
+ * text: `{ title, figure, sentence, groups, tip, article, actions }`. Each of `groups` is the props
+ * of an `ArithmeticPanel`. `article` and each of `actions` are `{ label, onPress }`, and close the
+ * sheet first. Only `title` and `sentence` are required. Children follow the groups.
+ */
+export function ExplanationSheet({ explanation, onClose, children }) {
+  const { t } = useTranslation('common');
+  if (!explanation) return null;
+  const { title, figure, sentence, groups = [], tip, article, actions = [] } = explanation;
+
+  function runAction({ onPress }) {
+    onClose();
+    onPress();
+  }
+
+  const header = figure ? (
+    <>
+      <AppText role="heading" variant="bodyStrong" color="textSecondary">
+        {title}
+      </AppText>
+      <AppText variant="display" isNumeric>
+        {figure}
+      </AppText>
+    </>
+  ) : undefined;
+
+  const footer = (
+    <ButtonRow>
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          variant="tonal"
+          label={action.label}
+          onPress={() => runAction(action)}
+        />
+      ))}
+      <Button label={t('actions.done')} onPress={onClose} />
+    </ButtonRow>
+  );
+
+  return (
+    <BottomSheet isVisible title={title} header={header} footer={footer} onClose={onClose}>
+      <AppText style={styles.sentence}>{sentence}</AppText>
+      {groups.map((group, index) => (
+        <ArithmeticPanel key={index} {...group} />
+      ))}
+      {children}
+      {Boolean(tip) && <Hint icon="lightbulb-on-outline">{tip}</Hint>}
+      {article && (
+        <ListRow
+          icon="book-open-page-variant-outline"
+          title={article.label}
+          onPress={() => runAction(article)}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { fontSize: 16, lineHeight: 23 },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { TONES } from '../../constants/tones';
+import { useColor } from '../theme/useAppTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+const NOTICE_TONES = {
+  info: { ...TONES.primary, icon: 'information-outline' },
+  success: { ...TONES.green, icon: 'check-circle-outline' },
+  warning: { ...TONES.yellow, icon: 'alert-outline' },
+  error: { ...TONES.red, icon: 'alert-circle-outline', role: 'alert' },
+};
+
+/**
+ * Inline message. `tone` is `info`, `success`, `warning` or `error`, and `icon` replaces its icon.
+ * `action` is an optional `{ label, onPress }`. `onDismiss` adds a close button.
+ */
+export function Notice({ tone = 'info', title, message, icon, action, onDismiss, style }) {
+  const { t } = useTranslation('common');
+  const { color, container, role, icon: defaultIcon } = NOTICE_TONES[tone];
+  const backgroundColor = useColor(container);
+
+  return (
+    <View style={[styles.notice, { backgroundColor }, style]}>
+      <Icon name={icon ?? defaultIcon} size={22} color={color} />
+      <View style={styles.body}>
+        <View accessible role={role}>
+          {Boolean(title) && <AppText variant="bodyStrong">{title}</AppText>}
+          {Boolean(message) && (
+            <AppText color={title && tone === 'info' ? 'textSecondary' : 'text'}>{message}</AppText>
+          )}
+        </View>
+        {action && (
+          <Touchable feedback="fade" onPress={action.onPress} style={styles.action}>
+            <AppText variant="bodyStrong" color={color}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          iconSize={20}
+          label={t('actions.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radii.button,
+  },
+  body: { flex: 1 },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: -6, marginBottom: -10 },
+  dismiss: { alignSelf: 'flex-start', margin: -spacing.md, marginLeft: -spacing.sm },
+});

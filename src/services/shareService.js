@@ -1,0 +1,27 @@
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+
+const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+async function shareText(message) {
+  await Share.share({ message });
+}
+
+async function shareFile({ fileName, mimeType, content }) {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(content);
+  await Sharing.shareAsync(file.uri, { mimeType });
+}
+
+async function sharePdf({ fileName, html }) {
+  const { uri } = await Print.printToFileAsync({ html, margins: PDF_MARGINS });
+  const printedFile = new File(uri);
+  const content = await printedFile.bytes();
+  printedFile.delete();
+  await shareFile({ fileName, mimeType: 'application/pdf', content });
+}
+
+export const shareService = { shareText, shareFile, sharePdf };

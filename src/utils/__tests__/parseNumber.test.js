@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import messages from '../../i18n/en/forms.json';
 import { parseAmount, parseInteger, parsePercent, parseYear } from '../parseNumber';

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, typography } from '../../constants/theme';
+import { AppText } from '../common';
+import { useAppTheme } from '../theme/useAppTheme';
+import { FieldMessage } from './FieldMessage';
+
+export const FIELD_TEXT_STYLE = { fontSize: 16, fontWeight: '500' };
+
+/**
+ * Draws `label` on the outline of `children` and the message below. The label is always in this
+ * position and wraps, where Paper's floating label would be truncated in a narrow column.
+ */
+export function FieldFrame({ label, isFocused, children, ...messageProps }) {
+  const { colors } = useAppTheme();
+  const validColor = isFocused ? 'primary' : 'textSecondary';
+
+  return (
+    <View>
+      <AppText
+        aria-hidden
+        variant="caption"
+        color={messageProps.error ? 'signalRed' : validColor}
+        style={[styles.label, { backgroundColor: colors.surface }]}
+      >
+        {label}
+      </AppText>
+      {children}
+      <FieldMessage {...messageProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginBottom: -typography.caption.lineHeight / 2,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
+    pointerEvents: 'none',
+  },
+});

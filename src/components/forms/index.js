@@ -1,0 +1,15 @@
+export { DateField, DatePickerProvider } from './DateField';
+export { FieldMessage } from './FieldMessage';
+export { Form } from './Form';
+export { FormScreen } from './FormScreen';
+export { FieldGroup, FieldRow } from './layout';
+export { CurrencyField, NumberField, PercentField } from './numberFields';
+export { OutlinedInput } from './OutlinedInput';
+export { PasswordField } from './PasswordField';
+export { SelectField } from './SelectField';
+export { StateField } from './StateField';
+export { Stepper } from './Stepper';
+export { TextField } from './TextField';
+export { CheckboxField, SwitchField } from './toggleFields';
+export { useAppForm } from './useAppForm';
+export { useField } from './useField';

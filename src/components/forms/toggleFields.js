@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { sizes, spacing } from '../../constants/theme';
+import { AppText, Icon, Touchable } from '../common';
+import { FieldMessage } from './FieldMessage';
+import { useField } from './useField';
+
+export function SwitchField({ name, label, hint }) {
+  const { value, onChange } = useField(name);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText aria-hidden variant="titleSmall">
+          {label}
+        </AppText>
+        {hint && (
+          <AppText variant="caption" color="textSecondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      <Switch
+        aria-label={label}
+        value={Boolean(value)}
+        onValueChange={onChange}
+        hitSlop={spacing.md}
+      />
+    </View>
+  );
+}
+
+export function CheckboxField({ name, label, hint }) {
+  const { value, onChange, error } = useField(name);
+  const uncheckedColor = error ? 'signalRed' : 'outline';
+
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        label={label}
+        aria-checked={Boolean(value)}
+        feedback="fade"
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <Icon
+          name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={28}
+          color={value ? 'primary' : uncheckedColor}
+        />
+        <AppText variant="bodyStrong" style={styles.text}>
+          {label}
+        </AppText>
+      </Touchable>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  text: { flex: 1 },
+});

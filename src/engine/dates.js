@@ -1,4 +1,5 @@
 // Dates are `YYYY-MM-DD` strings. A month index is `year * 12 + month`, with January as 0.
+import { addMonths, formatISO, parseISO } from 'date-fns';
 
 export const MONTHS_PER_YEAR = 12;
 export const PENALTY_FREE_AGE_MONTHS = 59.5 * MONTHS_PER_YEAR;
@@ -42,4 +43,9 @@ export function getMedicareStartMonth(birthDate) {
 /** Returns how many months of `year`, 0 to 12, precede `monthIndex`. */
 export function countMonthsBefore(monthIndex, year) {
   return Math.min(MONTHS_PER_YEAR, Math.max(0, monthIndex - year * MONTHS_PER_YEAR));
+}
+
+/** Returns `date` plus `monthCount` months, clamped to the end of the month. */
+export function addMonthsToDate(date, monthCount) {
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
 }

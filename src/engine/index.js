@@ -10,3 +10,16 @@ export {
   isStateTaxEstimated,
   itemizeTaxes,
 } from './tax';
+export { calculateHealthGap, estimateHealthGap, getHealthGapDefaults } from './health/healthGap';
+export { calculateBreakEven } from './socialSecurity/breakEven';
+export { calculateSocialSecurity } from './socialSecurity/lifetime';
+export { calculateClaimingMatrix } from './socialSecurity/matrix';
+export {
+  calculateBenefitAtAge,
+  calculatePiaFromBenefit,
+  getFullRetirementAge,
+} from './socialSecurity/pia';
+export { calculateSurvivorOutcome } from './socialSecurity/survivor';
+export { getCatchUpAlerts } from './tools/catchUp';
+export { estimateQcd, getQcdDefaults } from './tools/qcd';
+export { calculateSepp, estimateSepp, getSeppDefaults } from './tools/sepp';

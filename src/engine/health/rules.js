@@ -1,10 +1,11 @@
 import health from '../data/health.json';
+import { calculateIndexFactor } from '../indexing';
 
 const { povertyLine: guidelines, subsidy, medicaid } = health;
 
 /** Returns the health figures of `year`, in that year's dollars. */
 export function createHealthRules({ year, stateCode, householdSize, filingStatus, inflationPct }) {
-  const indexFactor = (1 + inflationPct / 100) ** (year - health.year);
+  const indexFactor = calculateIndexFactor(health.year, year, inflationPct);
   const { firstPerson, additionalPerson } = guidelines.byState[stateCode] ?? guidelines.contiguous;
   const povertyLine = (firstPerson + additionalPerson * (householdSize - 1)) * indexFactor;
   const hasMedicaidExpansion = !medicaid.nonExpansionStates.includes(stateCode);

@@ -60,6 +60,11 @@ export function getMonthAtAge(claimant, age) {
   return claimant.baseMonth + age * MONTHS_PER_YEAR;
 }
 
+export function getAgeInMonth(claimant, month) {
+  const ageMonths = month - claimant.baseMonth;
+  return { years: Math.floor(ageMonths / MONTHS_PER_YEAR), months: ageMonths % MONTHS_PER_YEAR };
+}
+
 /** Returns the own benefit as a fraction of the PIA when it starts in `startMonth`. */
 export function getOwnFactor(claimant, startMonth = claimant.claimMonth) {
   const lastCreditMonth = Math.min(startMonth, getMonthAtAge(claimant, LATEST_CLAIM_AGE));

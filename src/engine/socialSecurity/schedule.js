@@ -3,14 +3,14 @@ import { applyEarningsTest } from './earningsTest';
 import { createClaimant, getMonthAtAge } from './formulas';
 import { createBenefitPeriods, sumBenefits } from './periods';
 
-/** Returns each person's periods after the earnings test, and the dollars that it withholds. */
+/** Returns the result of `applyEarningsTest` with the `periods` that follow from it. */
 export function createTestedPeriods({ people, claimants, deaths, startYear }) {
   const periods = createBenefitPeriods(claimants, deaths);
   const result = applyEarningsTest({ people, claimants, periods, startYear });
   return {
+    ...result,
     periods:
       result.withheldByYear.size > 0 ? createBenefitPeriods(result.claimants, deaths) : periods,
-    withheldByYear: result.withheldByYear,
   };
 }
 

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+/** Returns View props that present a chart to screen readers as one image named `summary`. */
+export function getImageProps(summary) {
+  return { accessible: true, accessibilityRole: 'image', 'aria-label': summary };
+}
+
+/** Container of a chart. `children` render once `width` is measured. Other props go to the View. */
+export function ChartFrame({ width, height, children, ...viewProps }) {
+  return (
+    <View style={{ height }} {...viewProps}>
+      {width > 0 && (
+        <View aria-hidden style={{ height, pointerEvents: 'none' }}>
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}

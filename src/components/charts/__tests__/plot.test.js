@@ -1,0 +1,40 @@
+import { layOutMarkers } from '../NetWorthMarkers';
+import { createPlot, getDomainMaximum, selectXLabels } from '../plot';
+
+function createTestPlot(values) {
+  const maximumValue = getDomainMaximum(values);
+  return createPlot({ width: 326, height: 220, topInset: 38, xDomain: [2027, 2070], maximumValue });
+}
+
+describe('createPlot', () => {
+  it('labels distinct whole-dollar ticks for all-zero data', () => {
+    const labels = createTestPlot([0, 0]).yTicks.map(({ label }) => label);
+    expect(labels).toEqual(['$0', '$500', '$1K']);
+  });
+
+  it('widens the left margin for longer labels', () => {
+    expect(createTestPlot([100_000_000]).left).toBeGreaterThan(createTestPlot([2_200_000]).left);
+  });
+});
+
+describe('selectXLabels', () => {
+  it('omits a tick that would overlap a priority value', () => {
+    expect(selectXLabels(createTestPlot([1]), [2048, 2027])).toEqual([
+      2048, 2027, 2040, 2060, 2070,
+    ]);
+  });
+});
+
+describe('layOutMarkers', () => {
+  const plot = createTestPlot([1000]);
+  const points = [{ year: 2030, value: 500 }];
+
+  it('stacks the badges of two people who retire in the same year', () => {
+    const [first, second] = layOutMarkers(plot, points, [{ year: 2030 }, { year: 2030 }]);
+    expect(second.badgeY).toBeLessThan(first.badgeY);
+  });
+
+  it('omits a marker outside the plotted years', () => {
+    expect(layOutMarkers(plot, points, [{ year: 2020 }])).toEqual([]);
+  });
+});

@@ -43,6 +43,7 @@ function useAndroidBackButton(onPress) {
 function useDragToClose(onClose) {
   const offset = useSharedValue(0);
   const gesture = Gesture.Pan()
+    .withTestId('sheetDrag')
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => {
       offset.set(Math.max(0, translationY));
@@ -56,7 +57,7 @@ function useDragToClose(onClose) {
   return { gesture, style };
 }
 
-function SheetPanel({ title, header, footer, isScrollable = true, onClose, children }) {
+function SheetPanel({ title, heading, header, footer, isScrollable = true, onClose, children }) {
   const { t } = useTranslation('common');
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -75,7 +76,11 @@ function SheetPanel({ title, header, footer, isScrollable = true, onClose, child
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </Animated.View>
-      <Animated.View entering={SHEET_ENTERING} exiting={SHEET_EXITING} style={styles.slider}>
+      <Animated.View
+        entering={SHEET_ENTERING}
+        exiting={SHEET_EXITING}
+        style={[styles.slider, header && styles.fullHeight]}
+      >
         <Animated.View
           role="dialog"
           aria-modal
@@ -83,6 +88,7 @@ function SheetPanel({ title, header, footer, isScrollable = true, onClose, child
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
+            header && styles.fullHeight,
             { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.lg) },
             drag.style,
           ]}
@@ -90,9 +96,9 @@ function SheetPanel({ title, header, footer, isScrollable = true, onClose, child
           <GestureDetector gesture={drag.gesture}>
             <View collapsable={false} style={styles.dragArea}>
               <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-              <View style={styles.header}>
+              <View style={styles.headingRow}>
                 <View style={styles.heading}>
-                  {header ?? (
+                  {heading ?? (
                     <AppText role="heading" variant="titleLarge" numberOfLines={3}>
                       {title}
                     </AppText>
@@ -108,6 +114,7 @@ function SheetPanel({ title, header, footer, isScrollable = true, onClose, child
               </View>
             </View>
           </GestureDetector>
+          {header && <View style={styles.content}>{header}</View>}
           {isScrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
@@ -124,8 +131,10 @@ function SheetPanel({ title, header, footer, isScrollable = true, onClose, child
 
 /**
  * Modal sheet that stays above the keyboard. The close button, the scrim, a downward drag and the
- * Android back button call `onClose`. `title` is its heading and accessible name, `header` replaces
- * the heading, and `footer` is fixed. Set `isScrollable={false}` when a child scrolls by itself.
+ * Android back button call `onClose`. `title` is its heading and accessible name, and `heading`
+ * replaces that heading. `header` and `footer` are fixed around the children; with `header` the
+ * sheet keeps its full height, so that a search field there does not move as results change.
+ * Set `isScrollable={false}` when a child scrolls by itself.
  * Children mount only while `isVisible`, outside the contexts of the screen (see `Overlay`).
  */
 export function BottomSheet({ isVisible, ...props }) {
@@ -141,11 +150,12 @@ export function BottomSheet({ isVisible, ...props }) {
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   scrim: { flex: 1 },
+  fullHeight: { flexGrow: 1 },
   slider: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   dragArea: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   handle: { alignSelf: 'center', width: 38, height: 5, borderRadius: radii.full, opacity: 0.45 },
-  header: { flexDirection: 'row', gap: spacing.md },
+  headingRow: { flexDirection: 'row', gap: spacing.md },
   heading: { flex: 1, justifyContent: 'center' },
   content: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   fixedContent: { flexShrink: 1 },

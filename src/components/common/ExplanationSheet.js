@@ -24,7 +24,7 @@ export function ExplanationSheet({ explanation, onClose, children }) {
     onPress();
   }
 
-  const header = figure ? (
+  const heading = figure ? (
     <>
       <AppText role="heading" variant="bodyStrong" color="textSecondary">
         {title}
@@ -50,7 +50,7 @@ export function ExplanationSheet({ explanation, onClose, children }) {
   );
 
   return (
-    <BottomSheet isVisible title={title} header={header} footer={footer} onClose={onClose}>
+    <BottomSheet isVisible title={title} heading={heading} footer={footer} onClose={onClose}>
       <AppText style={styles.sentence}>{sentence}</AppText>
       {groups.map((group, index) => (
         <ArithmeticPanel key={index} {...group} />

@@ -9,6 +9,7 @@ export { PasswordField } from './PasswordField';
 export { SelectField } from './SelectField';
 export { StateField } from './StateField';
 export { Stepper } from './Stepper';
+export { SwitchIndicator } from './SwitchIndicator';
 export { TextField } from './TextField';
 export { CheckboxField, SwitchField } from './toggleFields';
 export { useAppForm } from './useAppForm';

@@ -1,33 +1,34 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { sizes, spacing } from '../../constants/theme';
 import { AppText, Icon, Touchable } from '../common';
 import { FieldMessage } from './FieldMessage';
+import { SwitchIndicator } from './SwitchIndicator';
 import { useField } from './useField';
 
 export function SwitchField({ name, label, hint }) {
   const { value, onChange } = useField(name);
 
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      label={label}
+      accessibilityHint={hint}
+      aria-checked={Boolean(value)}
+      feedback="fade"
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <View style={styles.text}>
-        <AppText aria-hidden variant="titleSmall">
-          {label}
-        </AppText>
+        <AppText variant="titleSmall">{label}</AppText>
         {hint && (
           <AppText variant="caption" color="textSecondary">
             {hint}
           </AppText>
         )}
       </View>
-      <Switch
-        aria-label={label}
-        value={Boolean(value)}
-        onValueChange={onChange}
-        hitSlop={spacing.md}
-      />
-    </View>
+      <SwitchIndicator isOn={Boolean(value)} />
+    </Touchable>
   );
 }
 

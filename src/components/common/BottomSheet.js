@@ -59,7 +59,7 @@ function useDragToClose(onClose) {
 
 function SheetPanel({ title, heading, header, footer, isScrollable = true, onClose, children }) {
   const { t } = useTranslation('common');
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(onClose);
   useAndroidBackButton(onClose);
@@ -90,6 +90,7 @@ function SheetPanel({ title, heading, header, footer, isScrollable = true, onClo
             styles.sheet,
             header && styles.fullHeight,
             { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            isDark && [styles.darkEdge, { borderColor: colors.divider }],
             drag.style,
           ]}
         >
@@ -153,6 +154,7 @@ const styles = StyleSheet.create({
   fullHeight: { flexGrow: 1 },
   slider: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  darkEdge: { borderWidth: 1, borderBottomWidth: 0, marginHorizontal: -1 },
   dragArea: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   handle: { alignSelf: 'center', width: 38, height: 5, borderRadius: radii.full, opacity: 0.45 },
   headingRow: { flexDirection: 'row', gap: spacing.md },

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     width: 68,
     height: 68,
     borderRadius: radii.panel,
-    opacity: 0.85,
+    opacity: 0.65,
   },
   leftTile: { transform: [{ translateX: -72 }, { translateY: 8 }, { rotate: '-10deg' }] },
   rightTile: { transform: [{ translateX: 72 }, { translateY: 8 }, { rotate: '10deg' }] },

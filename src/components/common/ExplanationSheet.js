@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useStackedLayout } from '../theme/useStackedLayout';
 import { AppText } from './AppText';
 import { ArithmeticPanel } from './ArithmeticPanel';
 import { BottomSheet } from './BottomSheet';
@@ -16,6 +17,7 @@ import { ListRow } from './ListRow';
  */
 export function ExplanationSheet({ explanation, onClose, children }) {
   const { t } = useTranslation('common');
+  const isStacked = useStackedLayout();
   if (!explanation) return null;
   const { title, figure, sentence, groups = [], tip, article, actions = [] } = explanation;
 
@@ -35,16 +37,19 @@ export function ExplanationSheet({ explanation, onClose, children }) {
     </>
   ) : undefined;
 
+  const actionButtons = actions.map((action) => (
+    <Button
+      key={action.label}
+      variant="tonal"
+      label={action.label}
+      onPress={() => runAction(action)}
+    />
+  ));
+  // The remaining actions scroll, so that the fixed footer leaves room for the explanation.
+  const footerActionCount = isStacked ? 0 : 1;
   const footer = (
     <ButtonRow>
-      {actions.map((action) => (
-        <Button
-          key={action.label}
-          variant="tonal"
-          label={action.label}
-          onPress={() => runAction(action)}
-        />
-      ))}
+      {actionButtons.slice(0, footerActionCount)}
       <Button label={t('actions.done')} onPress={onClose} />
     </ButtonRow>
   );
@@ -64,6 +69,7 @@ export function ExplanationSheet({ explanation, onClose, children }) {
           onPress={() => runAction(article)}
         />
       )}
+      {actionButtons.slice(footerActionCount)}
     </BottomSheet>
   );
 }

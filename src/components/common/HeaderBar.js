@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useStackedLayout } from '../theme/useStackedLayout';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { HeaderButton } from './HeaderButton';
@@ -12,10 +13,21 @@ import { HeaderButton } from './HeaderButton';
 export const HeaderBannerContext = createContext(null);
 
 /** Title and optional subtitle on the gradient. `variant` is the title's type variant. */
-export function HeaderTitle({ title, subtitle, variant = 'headline', style }) {
+export function HeaderTitle({
+  title,
+  subtitle,
+  variant = 'headline',
+  style = styles.standaloneTitle,
+}) {
   return (
     <View style={[variant === 'headline' && styles.largeTitle, style]}>
-      <AppText role="heading" variant={variant} color="onGradient" numberOfLines={2}>
+      <AppText
+        role="heading"
+        variant={variant}
+        color="onGradient"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+      >
         {title}
       </AppText>
       {Boolean(subtitle) && (
@@ -39,13 +51,14 @@ export function HeaderBar({
   onLayout,
 }) {
   const { t } = useTranslation('common');
+  const isStacked = useStackedLayout();
   const banner = useContext(HeaderBannerContext);
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xs;
 
   return (
     <View style={[styles.bar, { paddingTop }]} onLayout={onLayout}>
       <Gradient style={[styles.gradient, { minHeight: gradientHeight }]} />
-      <View style={styles.row}>
+      <View style={[styles.row, isStacked && styles.wrappingRow]}>
         {onBack && <HeaderButton icon="arrow-left" label={t('actions.back')} onPress={onBack} />}
         {onClose && <HeaderButton icon="close" label={t('actions.close')} onPress={onClose} />}
         {center ? (
@@ -55,10 +68,10 @@ export function HeaderBar({
             title={title}
             subtitle={subtitle}
             variant={onBack || onClose ? 'titleLarge' : 'headline'}
-            style={styles.title}
+            style={[styles.title, isStacked && styles.wideTitle]}
           />
         )}
-        {right && <View style={styles.right}>{right}</View>}
+        {right && <View style={[styles.right, isStacked && styles.wideRight]}>{right}</View>}
       </View>
       {banner}
     </View>
@@ -82,8 +95,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   title: { flex: 1 },
+  wideTitle: { minWidth: '58%' },
+  wideRight: { maxWidth: '100%' },
+  standaloneTitle: { paddingTop: spacing.xs, paddingBottom: 10 },
   largeTitle: { paddingLeft: spacing.xs },
-  center: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  center: { flex: 1, minWidth: '40%', flexDirection: 'row', alignItems: 'center' },
   right: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '55%' },
 });

@@ -6,6 +6,8 @@ import { Gradient } from './Gradient';
 
 /** Distance that the body extends beneath the header bar, to fill its rounded corners. */
 export const BAR_UNDERLAP = radii.headerCollapsed;
+/** Without content, the first card moves up by this much of the gap that follows the extension. */
+export const EMPTY_EXTENSION_OFFSET = spacing.sm;
 const CARD_OVERLAP = 56;
 const OVERSCROLL_HEIGHT = 600;
 
@@ -22,12 +24,13 @@ export function HeaderExtension({ barHeight, hasOverlap, onContentLayout, childr
   const overscrollColor = useColor('gradientStart');
   const top = BAR_UNDERLAP - barHeight;
   const overhang = getOverhang(hasOverlap);
+  const overlap = overhang + (children ? 0 : EMPTY_EXTENSION_OFFSET);
 
   return (
     <View
       style={[
         styles.extension,
-        { paddingBottom: overhang, marginBottom: hasOverlap ? -overhang : spacing.xs },
+        { paddingBottom: overhang, marginBottom: hasOverlap ? -overlap : spacing.xs },
       ]}
     >
       <View

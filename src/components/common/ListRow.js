@@ -11,8 +11,8 @@ function RowText({ title, subtitle, value, amount, trailing, isDestructive, chil
   const isStacked = useStackedLayout();
 
   return (
-    <View style={isStacked ? styles.stackedColumns : styles.columns}>
-      <View style={[styles.text, !isStacked && styles.textColumn]}>
+    <View style={styles.columns}>
+      <View style={[styles.text, isStacked && styles.fullWidth]}>
         <AppText variant="titleSmall" color={isDestructive ? 'signalRed' : 'text'}>
           {title}
         </AppText>
@@ -20,11 +20,7 @@ function RowText({ title, subtitle, value, amount, trailing, isDestructive, chil
         {children}
       </View>
       {Boolean(value) && (
-        <AppText
-          color="textSecondary"
-          align={isStacked ? 'left' : 'right'}
-          style={!isStacked && styles.value}
-        >
+        <AppText color="textSecondary" style={styles.value}>
           {value}
         </AppText>
       )}
@@ -60,6 +56,7 @@ export function ListRow({
   ...pressableProps
 }) {
   const isStacked = useStackedLayout();
+  const mainStyle = [styles.main, isStacked && styles.wideMain];
   const content = (
     <>
       {icon ? <IconContainer name={icon} tone={isDestructive ? 'red' : tone} /> : leading}
@@ -68,39 +65,53 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, isStacked && styles.wrappingRow]}>
+    <View style={styles.row}>
       {pressableProps.onPress ? (
-        <Touchable feedback="fade" style={styles.main} {...pressableProps}>
+        <Touchable feedback="fade" style={mainStyle} {...pressableProps}>
           {content}
           {hasChevron && (
             <Icon name="chevron-right" size={22} color="outline" style={styles.chevron} />
           )}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  action: { maxWidth: '100%', paddingVertical: spacing.sm },
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 48,
     paddingVertical: spacing.sm,
   },
-  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedColumns: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  text: { gap: 2, maxWidth: '100%' },
-  textColumn: { flex: 1 },
-  value: { maxWidth: '50%' },
+  wideMain: { flexBasis: 190 },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  // The right column wraps below the text when less than this basis would remain for the text.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
+  value: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

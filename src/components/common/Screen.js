@@ -6,7 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
 import { useColor } from '../theme/useAppTheme';
 import { HeaderBar } from './HeaderBar';
-import { BAR_UNDERLAP, getOverhang, HeaderExtension } from './HeaderExtension';
+import {
+  BAR_UNDERLAP,
+  EMPTY_EXTENSION_OFFSET,
+  getOverhang,
+  HeaderExtension,
+} from './HeaderExtension';
 
 const BodyHeightContext = createContext(0);
 
@@ -105,7 +110,8 @@ export function Screen({
   const extensionHeight = hasExtension ? headerContentHeight + getOverhang(hasOverlap) : 0;
   const bottomMargin = spacing.md + (footer ? 0 : bottomInset);
   const buttonClearance = floatingButton ? sizes.floatingButton + spacing.md : 0;
-  const bodyTop = BAR_UNDERLAP + headerContentHeight + spacing.md;
+  const bodyTop =
+    BAR_UNDERLAP + (headerContent ? headerContentHeight : -EMPTY_EXTENSION_OFFSET) + spacing.md;
 
   function handleScroll(event) {
     setIsCollapsed(event.nativeEvent.contentOffset.y > headerContentHeight * 0.75);

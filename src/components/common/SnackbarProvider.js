@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { OverlayHost } from './Overlay';
 
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
-/** Height of the tab bar or of a screen's footer, which the snackbar must not cover. */
-const BOTTOM_CLEARANCE = 68;
+/** Height of the tab bar plus the floating button, which the snackbar must not cover. */
+const BOTTOM_CLEARANCE = 116;
 
 const SnackbarContext = createContext(null);
 
@@ -57,5 +57,5 @@ export function SnackbarProvider({ children }) {
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
   wrapper: { bottom: BOTTOM_CLEARANCE },
-  snackbar: { marginHorizontal: 16, borderRadius: radii.button },
+  snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.button },
 });

@@ -1,0 +1,7 @@
+import { Notice } from '../../components/common';
+import { usePlanNotices } from './usePlanNotices';
+
+/** One `Notice` for each gap in the projected data, as siblings. */
+export function PlanNotices() {
+  return usePlanNotices().map(({ id, ...notice }) => <Notice key={id} {...notice} />);
+}

@@ -36,7 +36,7 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
   },
   {
-    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', 'functions/**', ...TEST_FILES],
+    files: ['*.config.js', '.ci/**', 'bench/**', 'dev/**', 'e2e/**', 'functions/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },

@@ -1,7 +1,8 @@
 export const TEST_PASSWORD = 'twoward-test';
 
+/** Dana and Luis share a plan; Priya plans alone. */
 export const TEST_LOGINS = {
-  dana: { label: 'Dana', description: 'Shares a plan with Luis', email: 'dana@example.com' },
-  luis: { label: 'Luis', description: 'Joined Dana’s plan', email: 'luis@example.com' },
-  priya: { label: 'Priya', description: 'Plans alone', email: 'priya@example.com' },
+  dana: { label: 'Dana', email: 'dana@example.com' },
+  luis: { label: 'Luis', email: 'luis@example.com' },
+  priya: { label: 'Priya', email: 'priya@example.com' },
 };

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ButtonRow, HeaderPill, Notice, OfflineBanner } from '../../components/common';
+import {
+  discardEntry,
+  dismissNotice,
+  retryQueue,
+  selectNotices,
+  selectSyncStatus,
+} from '../../store';
+import { describeNotice } from './describeNotice';
+
+function SyncNotice({ notice, followingCount }) {
+  const { t } = useTranslation('sync');
+  const dispatch = useDispatch();
+  const { tone, title, sentences } = describeNotice(t, notice);
+  const countSentences = followingCount > 0 ? [t('moreNotices', { count: followingCount })] : [];
+  const isFaulted = notice.type === 'faulted';
+
+  return (
+    <>
+      <Notice
+        tone={tone}
+        title={title}
+        message={[...sentences, ...countSentences].join(' ')}
+        onDismiss={isFaulted ? undefined : () => dispatch(dismissNotice(notice.id))}
+      />
+      {isFaulted && (
+        <ButtonRow>
+          <HeaderPill
+            isWide
+            icon="refresh"
+            label={t('retry')}
+            onPress={() => dispatch(retryQueue())}
+          />
+          <HeaderPill
+            isWide
+            icon="delete-outline"
+            label={t('discard')}
+            onPress={() => dispatch(discardEntry(notice.id))}
+          />
+        </ButtonRow>
+      )}
+    </>
+  );
+}
+
+/** The offline banner and the oldest sync notice, shown in every screen's header. */
+export function SyncBanner() {
+  const isBannerVisible = useSelector((state) => selectSyncStatus(state).isBannerVisible);
+  const pendingCount = useSelector((state) => selectSyncStatus(state).pendingCount);
+  const notices = useSelector(selectNotices);
+
+  return (
+    <>
+      {isBannerVisible && <OfflineBanner pendingCount={pendingCount} />}
+      {notices.length > 0 && <SyncNotice notice={notices[0]} followingCount={notices.length - 1} />}
+    </>
+  );
+}

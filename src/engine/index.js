@@ -23,3 +23,23 @@ export { calculateSurvivorOutcome } from './socialSecurity/survivor';
 export { getCatchUpAlerts } from './tools/catchUp';
 export { estimateQcd, getQcdDefaults } from './tools/qcd';
 export { calculateSepp, estimateSepp, getSeppDefaults } from './tools/sepp';
+export {
+  calculateProjection,
+  convertToTodayDollars,
+  createTimeline,
+  getKeyFigures,
+  getMilestones,
+  getRollForward,
+  isHolderInPlan,
+  itemizeYear,
+  resolvePerson,
+} from './projection';
+export {
+  applyScenarioPatch,
+  compareStrategies,
+  createAgeMap,
+  findAnswers,
+  listAdjustablePeople,
+  RETIRE_AGE_RANGE,
+  runToCompletion,
+} from './answers';

@@ -5,14 +5,18 @@ const TARGET_BRACKET_INDEX = 1;
 const TOLERANCE_DOLLARS = 0.001;
 const MAX_ITERATION_COUNT = 40;
 
+/** Returns the taxable income at the top of the 12% bracket of the federal `figures`. */
+export function getTargetBracketTop(figures) {
+  return figures.brackets.thresholds[TARGET_BRACKET_INDEX + 1];
+}
+
 /** Returns ordinary taxable income, not floored at 0, less the top of the target bracket. */
 function calculateExcess(figures, income, summary, extraIncome) {
   const baseIncome = summary.baseIncome + extraIncome;
   const adjustedGrossIncome =
     baseIncome + calculateTaxableSocialSecurity(figures, baseIncome, summary.socialSecurity);
   const deductions = calculateDeductions(figures, adjustedGrossIncome, summary.seniorCount, null);
-  const bracketTop = figures.brackets.thresholds[TARGET_BRACKET_INDEX + 1];
-  return adjustedGrossIncome - deductions - income.longTermGains - bracketTop;
+  return adjustedGrossIncome - deductions - income.longTermGains - getTargetBracketTop(figures);
 }
 
 /**

@@ -1,0 +1,6 @@
+export { calculateProjection } from './calculateProjection';
+export { convertToTodayDollars } from './dollars';
+export { itemizeYear } from './itemizeYear';
+export { getKeyFigures, getRollForward } from './keyFigures';
+export { getMilestones } from './milestones';
+export { createTimeline, isHolderInPlan, resolvePerson } from './timeline';

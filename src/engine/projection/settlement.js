@@ -1,0 +1,127 @@
+// Applies a year's solved withdrawal to the accounts, and reports the year as a row.
+import { getRothWithdrawal } from './funds';
+import { recordRothWithdrawal } from './holders';
+import { DEFICIT_TOLERANCE } from './solver';
+
+function createAmountsByType() {
+  return { k401: 0, tradIra: 0, rothIra: 0, taxable: 0, hsa: 0, other: 0 };
+}
+
+function getDrawnShare(account, funds) {
+  if (account.type !== 'rothIra') return account.source.drawnShare;
+  const { holder } = account;
+  return Math.min(1, getRothWithdrawal(funds, holder) / holder.funds.rothBalance);
+}
+
+function applyWithdrawals(accounts, funds) {
+  const withdrawals = createAmountsByType();
+  for (let index = 0; index < accounts.length; index += 1) {
+    const account = accounts[index];
+    if (account.balance === 0) continue;
+    const drawnShare = getDrawnShare(account, funds);
+    if (drawnShare === 0 && account.rmd === 0) continue;
+    const balance = (account.balance - account.rmd) * (1 - drawnShare);
+    withdrawals[account.type] += account.balance - balance;
+    account.balance = balance;
+    account.costBasis *= 1 - drawnShare;
+  }
+  return withdrawals;
+}
+
+function applyConversions(accounts, { funds, holders, year }) {
+  for (const account of accounts) {
+    if (!account.isTraditional || year >= account.holder.rmdStartYear) continue;
+    const amount = account.balance * funds.convertedShare;
+    account.balance -= amount;
+    account.conversionTarget.balance += amount;
+  }
+  for (const { income, recentConversions } of holders) {
+    recentConversions.push({ year, amount: income.rothConversion });
+  }
+}
+
+/** Returns the `balances` by account type, their sum, and the taxable accounts' gains. */
+export function summarizeAccounts(accounts) {
+  const balances = createAmountsByType();
+  let netWorth = 0;
+  let unrealizedGains = 0;
+  for (let index = 0; index < accounts.length; index += 1) {
+    const { type, balance, costBasis } = accounts[index];
+    if (balance === 0) continue;
+    balances[type] += balance;
+    netWorth += balance;
+    if (type === 'taxable') unrealizedGains += Math.max(0, balance - costBasis);
+  }
+  return { balances, netWorth, unrealizedGains };
+}
+
+function applyOutcome({ accounts, surplusAccount }, context, reinvested) {
+  const { funds, holders } = context;
+  const withdrawals = applyWithdrawals(accounts, funds);
+  if (withdrawals.rothIra > 0) {
+    for (const holder of holders) recordRothWithdrawal(holder, getRothWithdrawal(funds, holder));
+  }
+  if (funds.convertedShare > 0) applyConversions(accounts, context);
+  surplusAccount.balance += reinvested;
+  surplusAccount.costBasis += reinvested;
+  return withdrawals;
+}
+
+/** Ends the year that `context` opened. docs/calculations.md describes the fields of the row. */
+export function closeYear(simulation, context, outcome) {
+  const { year, funds, pay, deposits, cashFlows } = context;
+  const { deficit, taxes } = outcome;
+  const reinvested = deficit < -DEFICIT_TOLERANCE ? -deficit : 0;
+  const withdrawals = applyOutcome(simulation, context, reinvested);
+  const { balances, netWorth, unrealizedGains } = summarizeAccounts(simulation.accounts);
+  const openingNetWorth = simulation.netWorth;
+  simulation.netWorth = netWorth;
+  simulation.taxReturns.push({
+    year,
+    magi: taxes.adjustedGrossIncome,
+    getRules: simulation.getRules,
+  });
+
+  return {
+    year,
+    ages: simulation.timeline.people.map(({ birthYear }) => year - birthYear),
+    inflationFactor: context.inflationFactor,
+    openingNetWorth,
+    contributions: deposits.ownContributions + deposits.employerMatch,
+    ownContributions: deposits.ownContributions,
+    employerMatch: deposits.employerMatch,
+    growth: deposits.growth,
+    withdrawals,
+    totalWithdrawal: funds.rmd + outcome.amount,
+    rmd: funds.rmd,
+    rothConversion: outcome.conversion?.amount ?? 0,
+    reinvested,
+    balances,
+    netWorth,
+    unrealizedGains,
+    wages: pay.wages,
+    payrollTax: pay.payrollTax,
+    wageTax: pay.wageTax,
+    takeHomePay: pay.takeHomePay,
+    ssIncome: context.ssIncome,
+    pensionIncome: cashFlows.pension,
+    otherIncome: cashFlows.taxableIncome + cashFlows.taxFreeIncome,
+    spending: context.spending,
+    expenses: cashFlows.expense,
+    healthCost: outcome.marketplaceCost + context.medicareCost,
+    livingCosts: outcome.livingCosts,
+    uncoveredCosts: outcome.uncoveredCosts,
+    fedTax: taxes.federalTax,
+    stateTax: taxes.stateTax,
+    extraTax: outcome.extraTax,
+    penalty: outcome.penalty,
+    need: outcome.need,
+    shortfall: deficit > DEFICIT_TOLERANCE ? deficit : 0,
+    magi: outcome.magi,
+    marketplacePremium: context.coverage?.premium ?? 0,
+    subsidy: outcome.subsidy,
+    medicareCost: context.medicareCost,
+    isAboveSubsidyCliff:
+      context.coverage !== null && outcome.magi > context.rules.health.subsidyCliff,
+  };
+}

@@ -1,0 +1,78 @@
+// A simulation is the mutable state of one projection, advanced a year at a time.
+import { createBenefitSchedule } from '../socialSecurity/schedule';
+import { createAccounts } from './accounts';
+import { resolveAssumptions } from './assumptions';
+import { createCashFlows } from './cashFlows';
+import { createHolder, inheritRothHistory } from './holders';
+import { closeYear, summarizeAccounts } from './settlement';
+import { createTimeline } from './timeline';
+import { findWithdrawal } from './withdrawal';
+import { openYear } from './yearContext';
+import { getRulesReader } from './yearRules';
+
+/** How many years past the plan's end are projected for the signal. */
+export const SIGNAL_EXTRA_YEAR_COUNT = 5;
+
+export function createSimulation(plan) {
+  const assumptions = resolveAssumptions(plan);
+  const timeline = createTimeline(plan);
+  const { people, firstDeath, startYear, endYear } = timeline;
+  const holders = people.map(createHolder);
+  const { accounts, surplusAccount } = createAccounts(plan.accounts ?? [], {
+    holders,
+    timeline,
+    assumptions,
+  });
+  return {
+    assumptions,
+    timeline,
+    holders,
+    accounts,
+    surplusAccount,
+    netWorth: summarizeAccounts(accounts).netWorth,
+    cashFlows: createCashFlows(plan.cashFlows ?? [], timeline),
+    benefits: createBenefitSchedule({
+      people,
+      firstDeath,
+      startYear,
+      endYear: endYear + SIGNAL_EXTRA_YEAR_COUNT,
+    }),
+    benefitCut: plan.socialSecurityCut ?? null,
+    getRules: getRulesReader({ ...assumptions, householdSize: people.length }),
+    spendingShare: 1,
+    // The first year's income before withdrawals, and each closed year's; both set IRMAA.
+    openingReturn: null,
+    taxReturns: [],
+  };
+}
+
+function transferToSurvivor(simulation) {
+  const { assumptions, holders, timeline } = simulation;
+  const survivor = holders[1 - timeline.firstDeath.personIndex];
+  inheritRothHistory(survivor, holders[timeline.firstDeath.personIndex]);
+  for (const account of simulation.accounts) account.holder = survivor;
+  simulation.holders = [survivor];
+  simulation.spendingShare = assumptions.survivorSpendingPct / 100;
+  simulation.getRules = getRulesReader({
+    ...assumptions,
+    filingStatus: 'single',
+    householdSize: 1,
+  });
+}
+
+/** Projects `year`, which must follow the last projected one, and returns its row. */
+export function simulateYear(simulation, year) {
+  const context = openYear(simulation, year);
+  const row = closeYear(simulation, context, findWithdrawal(context));
+  if (year === simulation.timeline.firstDeath?.year) transferToSurvivor(simulation);
+  return row;
+}
+
+/** Returns a simulation of `plan` in which `year` is the next one to project. */
+export function simulateUntil(plan, year) {
+  const simulation = createSimulation(plan);
+  for (let pastYear = plan.startYear; pastYear < year; pastYear += 1) {
+    simulateYear(simulation, pastYear);
+  }
+  return simulation;
+}

@@ -1,0 +1,82 @@
+import { HOUSEHOLD_DEFAULTS, PERSON_DEFAULTS } from '../../../functions/shared/limits.js';
+import { getBirthYear } from '../dates';
+
+/**
+ * Applies the scenario's ages to one person. A retirement or a claim that has already happened
+ * takes no override. `retirementYear` is the first year without wages, and may precede `startYear`.
+ */
+export function resolvePerson(person, { scenario, startYear }) {
+  const birthYear = getBirthYear(person.birthDate);
+  const currentAge = startYear - birthYear;
+  const hasRetired = Boolean(person.isRetired) || person.retireAge < currentAge;
+  const retireAge = hasRetired
+    ? Math.min(person.retireAge ?? currentAge, currentAge)
+    : (scenario.retireAges?.[person.id] ?? person.retireAge);
+  const hasClaimed = Boolean(person.hasClaimedSocialSecurity);
+  const ownClaimAge = person.ssClaimAge ?? PERSON_DEFAULTS.ssClaimAge;
+  return {
+    id: person.id,
+    birthDate: person.birthDate,
+    birthYear,
+    currentAge,
+    hasRetired,
+    retireAge,
+    retirementYear: birthYear + retireAge,
+    hasClaimed,
+    claimAge: hasClaimed ? ownClaimAge : (scenario.claimAges?.[person.id] ?? ownClaimAge),
+    piaMonthly: person.ssPiaMonthly ?? PERSON_DEFAULTS.ssPiaMonthly,
+    salary: person.salary ?? PERSON_DEFAULTS.salary,
+    deathYear: Math.max(
+      startYear,
+      birthYear + (person.lifeExpectancy ?? PERSON_DEFAULTS.lifeExpectancy),
+    ),
+  };
+}
+
+function findFirstDeath(people) {
+  if (people.length < 2) return null;
+  const [first, second] = people;
+  const isSecondEarlier =
+    second.deathYear === first.deathYear
+      ? second.birthDate < first.birthDate
+      : second.deathYear < first.deathYear;
+  const personIndex = isSecondEarlier ? 1 : 0;
+  return { personIndex, year: people[personIndex].deathYear };
+}
+
+/**
+ * Returns the plan's dates: `people` (see `resolvePerson`, plus `workEndYear`, the first year
+ * without wages through retirement or death), `firstDeath` (null for one person), the `endYear`,
+ * the `firstRetirementYear`, and `fullRetirementYear`, the first year in which nobody works.
+ */
+export function createTimeline(plan) {
+  const { startYear, household } = plan;
+  const resolvedPeople = plan.people.map((person) => resolvePerson(person, plan));
+  const firstDeath = findFirstDeath(resolvedPeople);
+  const people = resolvedPeople.map((person, index) => ({
+    ...person,
+    workEndYear:
+      index === firstDeath?.personIndex
+        ? Math.min(person.retirementYear, firstDeath.year + 1)
+        : person.retirementYear,
+  }));
+  const youngest = people.reduce((result, person) =>
+    person.birthDate > result.birthDate ? person : result,
+  );
+  const retirees = people.filter((person) => person.retirementYear === person.workEndYear);
+  const planEndAge = household.planEndAge ?? HOUSEHOLD_DEFAULTS.planEndAge;
+  return {
+    startYear,
+    endYear: Math.max(startYear, youngest.birthYear + planEndAge),
+    people,
+    youngest,
+    firstDeath,
+    firstRetirementYear: Math.min(...retirees.map((person) => person.retirementYear)),
+    fullRetirementYear: Math.max(startYear, ...people.map((person) => person.workEndYear)),
+  };
+}
+
+/** Returns whether a record's `holderId` is null (joint) or the id of one of `people`. */
+export function isHolderInPlan(record, people) {
+  return !record.holderId || people.some((person) => person.id === record.holderId);
+}

@@ -20,10 +20,7 @@ export function parseInviteCode(text) {
 
   const normalizedText = text.toUpperCase().replace(UNICODE_DASH_PATTERN, '-');
   const findMatches = (pattern) => [...normalizedText.matchAll(pattern)].map((match) => match[1]);
-  const linkMatches = findMatches(LINK_PATTERN);
-  const candidates =
-    linkMatches.length > 0 ? linkMatches : [normalizedText, ...findMatches(GROUPED_CODE_PATTERN)];
-  const codes = candidates
+  const codes = [normalizedText, ...findMatches(LINK_PATTERN), ...findMatches(GROUPED_CODE_PATTERN)]
     .map((candidate) => candidate.replace(SEPARATOR_PATTERN, ''))
     .filter((candidate) => CODE_PATTERN.test(candidate));
 

@@ -2,6 +2,7 @@ import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
 import { useColor } from '../theme/useAppTheme';
+import { useStackedLayout } from '../theme/useStackedLayout';
 
 const ROW_TEXT_INSET = 52;
 
@@ -13,11 +14,13 @@ export function Divider({ inset = 0, isVertical, color = 'divider' }) {
 
 /** Inserts a `Divider` between children. The default `inset` aligns with a `ListRow`'s text. */
 export function DividedList({ inset = ROW_TEXT_INSET, children }) {
+  const isStacked = useStackedLayout();
+
   return (
     <View>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
-          {index > 0 && <Divider inset={inset} />}
+          {index > 0 && <Divider inset={isStacked ? 0 : inset} />}
           {child}
         </Fragment>
       ))}

@@ -28,7 +28,12 @@ export function ExplanationSheet({ explanation, onClose, children }) {
 
   const heading = figure ? (
     <>
-      <AppText role="heading" variant="bodyStrong" color="textSecondary">
+      <AppText
+        role="heading"
+        variant="bodyStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </AppText>
       <AppText variant="display" isNumeric>

@@ -25,7 +25,7 @@ function RowText({ title, subtitle, value, amount, trailing, isDestructive, chil
         </AppText>
       )}
       {Boolean(amount) && (
-        <AppText variant="titleSmall" isNumeric>
+        <AppText variant="titleSmall" isNumeric style={styles.value}>
           {amount}
         </AppText>
       )}
@@ -59,7 +59,9 @@ export function ListRow({
   const mainStyle = [styles.main, isStacked && styles.wideMain];
   const content = (
     <>
-      {icon ? <IconContainer name={icon} tone={isDestructive ? 'red' : tone} /> : leading}
+      {/* Large text needs the width of the decorative icon. */}
+      {icon && !isStacked && <IconContainer name={icon} tone={isDestructive ? 'red' : tone} />}
+      {leading}
       <RowText {...{ title, subtitle, value, amount, trailing, isDestructive }}>{children}</RowText>
     </>
   );

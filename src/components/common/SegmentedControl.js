@@ -81,7 +81,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 's
               variant={isCompact ? 'captionStrong' : 'bodyStrong'}
               color={isSelected ? palette.selectedText : palette.text}
               align="center"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.3}
             >
               {option.label}
             </AppText>

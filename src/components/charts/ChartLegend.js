@@ -1,7 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing, typography } from '../../constants/theme';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 import { useAppTheme } from '../theme/useAppTheme';
 
 const DEFAULT_COLORS = {
@@ -22,22 +25,46 @@ export function LegendSwatch({ shape, colors: tokens = DEFAULT_COLORS[shape] }) 
   );
 }
 
-/** Wrapping row of `{ label, shape, colors, value }` items. `value` is optional bold text. */
+function LegendItem({ label, shape, colors, value, onPress }) {
+  const { t } = useTranslation('common');
+  const content = (
+    <>
+      <LegendSwatch shape={shape} colors={colors} />
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      {value && (
+        <AppText variant="captionStrong" isNumeric>
+          {value}
+        </AppText>
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.item}>{content}</View>;
+
+  return (
+    <Touchable
+      label={`${label}, ${value}`}
+      accessibilityHint={t('explainHint')}
+      feedback="fade"
+      onPress={onPress}
+      style={[styles.item, styles.button]}
+    >
+      {content}
+      <Icon name="information-outline" size={14} style={styles.infoIcon} />
+    </Touchable>
+  );
+}
+
+/**
+ * Wrapping row of `{ label, shape, colors, value, onPress }` items. `value` is optional bold text,
+ * and `onPress` opens its explanation.
+ */
 export function ChartLegend({ items, style }) {
   return (
     <View style={[styles.legend, style]}>
-      {items.map(({ label, shape, colors, value }) => (
-        <View key={`${shape}:${label}`} style={styles.item}>
-          <LegendSwatch shape={shape} colors={colors} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
-            {label}
-          </AppText>
-          {value && (
-            <AppText variant="captionStrong" isNumeric>
-              {value}
-            </AppText>
-          )}
-        </View>
+      {items.map((item) => (
+        <LegendItem key={`${item.shape}:${item.label}`} {...item} />
       ))}
     </View>
   );
@@ -45,11 +72,14 @@ export function ChartLegend({ items, style }) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 5, flexShrink: 1 },
+  // The touch target extends beyond the row instead of raising it.
+  button: { marginVertical: (typography.caption.lineHeight - sizes.touchTarget) / 2 },
+  infoIcon: { marginLeft: -3 },
   label: { flexShrink: 1 },
   swatch: { flexDirection: 'row', gap: 2.5 },
-  line: { width: 20, height: 3, borderRadius: radii.full },
-  dashed: { width: 5, height: 2, borderRadius: radii.full },
+  line: { width: 18, height: 3, borderRadius: radii.full },
+  dashed: { width: 4.5, height: 2, borderRadius: radii.full },
   square: { width: 10, height: 10, borderRadius: 3 },
   dot: { width: 10, height: 10, borderRadius: radii.full },
 });

@@ -1,1 +1,5 @@
-export const dashboardRoutes = [];
+import { DashboardScreen } from './DashboardScreen';
+
+export const dashboardRoutes = [
+  { name: 'Dashboard', component: DashboardScreen, groups: ['Plan'] },
+];

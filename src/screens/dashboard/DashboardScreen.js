@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+
+import {
+  selectActivePlan,
+  selectActiveProjection,
+  selectCurrentPerson,
+  selectIsPartnerPreview,
+  selectPartnerPerson,
+  selectPlanInputs,
+  selectSharedActivePlan,
+  selectSharedActiveProjection,
+} from '../../store';
+import { PlanLoadingScreen } from '../sync/PlanLoadingScreen';
+import { EmptyDashboard } from './EmptyDashboard';
+import { EmptyPartnerPreview } from './PartnerPreview';
+import { PlanDashboard } from './PlanDashboard';
+
+const selectIsPreviewShown = (state) =>
+  selectIsPartnerPreview(state) && Boolean(selectPartnerPerson(state));
+
+export function DashboardScreen() {
+  const person = useSelector(selectCurrentPerson);
+  const inputs = useSelector(selectPlanInputs);
+  const isPreview = useSelector(selectIsPreviewShown);
+  const plan = useSelector(isPreview ? selectSharedActivePlan : selectActivePlan);
+  const projection = useSelector(isPreview ? selectSharedActiveProjection : selectActiveProjection);
+
+  if (!plan || !person) return <PlanLoadingScreen />;
+  if (inputs.accounts.length === 0) return <EmptyDashboard name={person.displayLabel} />;
+  if (plan.accounts.length === 0) return <EmptyPartnerPreview />;
+
+  // The key restarts the scroll position, so that the preview opens at its notice.
+  return (
+    <PlanDashboard key={isPreview} plan={plan} projection={projection} isPreview={isPreview} />
+  );
+}

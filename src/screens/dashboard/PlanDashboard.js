@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Screen, useScreenBodyHeight } from '../../components/common';
+import { spacing } from '../../constants/theme';
+import {
+  selectBaselineScenario,
+  selectPartnerPerson,
+  selectScenarioPlan,
+  selectScenarioProjection,
+  selectSharedScenarioPlan,
+  selectSharedScenarioProjection,
+} from '../../store';
+import { useExplanation } from '../explanations/useExplanation';
+import { ScenarioPicker } from '../shared/ScenarioPicker';
+import { CurveCard } from './CurveCard';
+import { ExploreGrid } from './ExploreGrid';
+import { HouseholdButton } from './HouseholdButton';
+import { KeyFigures } from './KeyFigures';
+import { LivePlanProvider } from './LivePlan';
+import { LiveSignalBadge, LiveSignalSummary } from './LiveSignal';
+import { ExitPreviewButton, PartnerPreviewCard, PartnerPreviewNotice } from './PartnerPreview';
+import { RetirementAgesCard } from './RetirementAgesCard';
+import { SetupChecklist } from './SetupChecklist';
+import { TaxYearNote } from './TaxYearNote';
+
+const MAX_OVERVIEW_HEIGHT = 640;
+
+/** Fills the part of the screen that is visible without scrolling. */
+function Overview({ children }) {
+  const minHeight = Math.min(useScreenBodyHeight(), MAX_OVERVIEW_HEIGHT);
+  return <View style={[styles.overview, { minHeight }]}>{children}</View>;
+}
+
+function useBaseline(isPreview) {
+  const { id } = useSelector(selectBaselineScenario);
+  const selectPlan = isPreview ? selectSharedScenarioPlan : selectScenarioPlan;
+  const selectProjection = isPreview ? selectSharedScenarioProjection : selectScenarioProjection;
+  return {
+    plan: useSelector((state) => selectPlan(state, id)),
+    projection: useSelector((state) => selectProjection(state, id)),
+  };
+}
+
+/** The Dashboard of a plan with accounts. With `isPreview`, `plan` holds what both partners see. */
+export function PlanDashboard({ plan, projection, isPreview }) {
+  const partner = useSelector(selectPartnerPerson);
+  const baseline = useBaseline(isPreview);
+  const { openExplanation, explanationSheet } = useExplanation(plan, projection, { baseline });
+
+  return (
+    <LivePlanProvider plan={plan} projection={projection}>
+      <Screen
+        headerCenter={<ScenarioPicker />}
+        headerRight={isPreview ? <ExitPreviewButton /> : <HouseholdButton />}
+        collapsedHeaderRight={!isPreview && <LiveSignalBadge />}
+        headerContent={<LiveSignalSummary onExplain={openExplanation} />}
+      >
+        <Overview>
+          {isPreview && <PartnerPreviewNotice />}
+          <CurveCard baselineProjection={baseline.projection} onExplain={openExplanation} />
+          <RetirementAgesCard />
+        </Overview>
+        <KeyFigures plan={plan} projection={projection} onExplain={openExplanation} />
+        {!isPreview && (
+          <>
+            <SetupChecklist />
+            {partner && <PartnerPreviewCard partner={partner} />}
+            <ExploreGrid />
+          </>
+        )}
+        <TaxYearNote stateCode={plan.household.stateCode} />
+      </Screen>
+      {explanationSheet}
+    </LivePlanProvider>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { gap: spacing.md } });

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Card, DividedList, ListRow, PersonAvatar } from '../../components/common';
+import { AgeSlider } from '../../components/forms/AgeSlider';
+import { spacing } from '../../constants/theme';
+import { listAdjustablePeople, resolvePerson } from '../../engine';
+import { selectHasDraftRetireAges } from '../../store';
+import { useLivePlan } from './LivePlan';
+import { UnsavedAgesBar } from './UnsavedAgesBar';
+
+function PersonSlider({ person: { id, displayLabel, role }, adjustable }) {
+  const { previewAge, commitAge } = useLivePlan();
+  const handleChange = useCallback((age) => previewAge(id, age), [id, previewAge]);
+  const handleComplete = useCallback((age) => commitAge(id, age), [id, commitAge]);
+
+  return (
+    <View style={styles.slider}>
+      <AgeSlider
+        name={displayLabel}
+        role={role}
+        value={adjustable.retireAge}
+        year={adjustable.retirementYear}
+        minimumAge={adjustable.minimumAge}
+        onChange={handleChange}
+        onSlidingComplete={handleComplete}
+      />
+    </View>
+  );
+}
+
+/** Row of a person who has retired, or who still works at an age beyond the slider's range. */
+function FixedAgeRow({ person, plan }) {
+  const { t } = useTranslation('dashboard');
+  const { hasRetired, retireAge } = resolvePerson(person, plan);
+  const name = person.displayLabel;
+
+  return (
+    <ListRow
+      leading={<PersonAvatar name={name} role={person.role} />}
+      title={t(hasRetired ? 'ages.retired' : 'ages.fixed', { name, age: retireAge })}
+    />
+  );
+}
+
+export function RetirementAgesCard() {
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+  const { plan } = useLivePlan();
+  const hasDraft = useSelector(selectHasDraftRetireAges);
+  const adjustablePeople = listAdjustablePeople(plan);
+
+  function renderPerson(person) {
+    const adjustable = adjustablePeople.find(({ id }) => id === person.id);
+    if (!adjustable) return <FixedAgeRow key={person.id} person={person} plan={plan} />;
+    return <PersonSlider key={person.id} person={person} adjustable={adjustable} />;
+  }
+
+  return (
+    <Card padding="rows" style={styles.card}>
+      <DividedList inset={0}>
+        {/* The bar is first so that its height comes out of the chart and no slider moves. */}
+        {hasDraft && <UnsavedAgesBar />}
+        {plan.people.map(renderPerson)}
+        {plan.people.length === 1 && (
+          <ListRow
+            icon="account-plus-outline"
+            tone="spouse"
+            title={t('ages.addPartner')}
+            subtitle={t('ages.addPartnerHint')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        )}
+      </DividedList>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2 },
+  slider: { paddingTop: spacing.md },
+});

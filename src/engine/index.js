@@ -43,3 +43,5 @@ export {
   RETIRE_AGE_RANGE,
   runToCompletion,
 } from './answers';
+export { sumDollars } from './projection/dollars';
+export { getPublishedFigures } from './publishedFigures';

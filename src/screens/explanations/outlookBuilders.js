@@ -1,0 +1,63 @@
+import { formatCurrency } from '../../utils/format';
+import { createRollForwardGroup } from './balanceBuilders';
+import { createYearContext } from './context';
+import { createShortfallGroup } from './withdrawalBuilders';
+import { convertAmount } from './yearFigures';
+
+function createReserveGroup({ projection, dollarMode, createLine }) {
+  const { signalReason } = projection;
+  const convert = (amount) => convertAmount(amount, signalReason, dollarMode);
+  const balanceLine = {
+    ...createLine('yearEnd', convert(signalReason.endingBalance), { year: signalReason.endYear }),
+    isPinned: true,
+    isRequired: true,
+  };
+  const reserveLine = createLine('reserve', convert(signalReason.reserve), {
+    spending: formatCurrency(convert(signalReason.annualSpending)),
+  });
+  const isLow = signalReason.code === 'lowReserve';
+  const [minuend, subtrahend] = isLow ? [reserveLine, balanceLine] : [balanceLine, reserveLine];
+  return {
+    lines: [minuend, { ...subtrahend, amount: -subtrahend.amount }],
+    total: createLine(isLow ? 'reserveGap' : 'reserveSurplus', minuend.amount - subtrahend.amount),
+  };
+}
+
+function createDepletionGroup(context) {
+  return createShortfallGroup(createYearContext(context, context.projection.depletionYear));
+}
+
+export function explainSignal(context) {
+  const { t, projection } = context;
+  const { code, endYear, depletionYear } = projection.signalReason;
+  return {
+    title: t('titles.signal'),
+    figure: t(`common:signal.${projection.signal}`),
+    sentence: t(`signal.${code}`, { endYear, depletionYear }),
+    groups: [code === 'depleted' ? createDepletionGroup(context) : createReserveGroup(context)],
+    tip: t('signal.tip'),
+    articleId: 'signal',
+    hasAssumptions: true,
+  };
+}
+
+/** Returns the younger person's age when the money runs out, or at the plan's end with a `+`. */
+export function formatDepletionAge({ years, depletionYear }) {
+  const row = years.find(({ year }) => year === depletionYear) ?? years.at(-1);
+  return `${Math.min(...row.ages)}${depletionYear === null ? '+' : ''}`;
+}
+
+export function explainDepletion(context) {
+  const { t, projection, keyFigures, getName } = context;
+  const { depletionYear, endYear, youngestPersonId, netWorthAtEnd } = keyFigures;
+  const isDepleted = depletionYear !== null;
+  return {
+    title: t('titles.depletion', { name: getName(youngestPersonId) }),
+    figure: formatDepletionAge(projection),
+    sentence: t(isDepleted ? 'signal.depleted' : 'signal.lasts', { endYear, depletionYear }),
+    groups: [
+      isDepleted ? createDepletionGroup(context) : createRollForwardGroup(context, netWorthAtEnd),
+    ],
+    articleId: 'signal',
+  };
+}

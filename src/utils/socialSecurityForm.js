@@ -26,7 +26,7 @@ export function convertToMonthly(yearlyBenefit) {
   return Math.round(yearlyBenefit / MONTHS_PER_YEAR);
 }
 
-/** A stored claim age that has passed counts as claimed, as it does in the projection. */
+/** A stored claim age that has passed is shown as already receiving. */
 export function getSocialSecurityValues(person, today) {
   const { birthDate, ssPiaMonthly, ssClaimAge } = { ...PERSON_DEFAULTS, ...person };
   const age = getCurrentAge(birthDate, today);
@@ -40,7 +40,7 @@ export function getSocialSecurityValues(person, today) {
   return {
     hasClaimedSocialSecurity: hasClaimed,
     ssPiaMonthly: ssPiaMonthly || null,
-    ssClaimAge: getUpcomingClaimAge(age, ssClaimAge),
+    ssClaimAge: birthDate ? getUpcomingClaimAge(age, ssClaimAge) : null,
     ssCurrentBenefit: hasClaimed ? benefit : null,
     ssClaimedAtAge: hasClaimed ? ssClaimAge : null,
     ssConfirmedBenefit: benefit,
@@ -77,7 +77,9 @@ function createUnclaimedSchema(values, age) {
   return z.object({
     hasClaimedSocialSecurity: z.literal(false),
     ssPiaMonthly: createBenefitSchema(values.ssConfirmedBenefit, { emptyValue: 0 }),
-    ssClaimAge: createIntegerSchema(RANGES.claimAge).refine(
+    ssClaimAge: createIntegerSchema(RANGES.claimAge, {
+      emptyValue: getUpcomingClaimAge(age),
+    }).refine(
       (claimAge) => claimAge >= earliestAge,
       getMessage('claimAgeBelowAge', { age: earliestAge }),
     ),

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -21,6 +20,7 @@ import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -28,17 +28,6 @@ const SHEET_ENTERING = SlideInDown.duration(durations.sheet).easing(Easing.bezie
 const SHEET_EXITING = SlideOutDown.duration(durations.sheet);
 const SCRIM_ENTERING = FadeIn.duration(durations.sheet);
 const SCRIM_EXITING = FadeOut.duration(durations.sheet);
-
-function useAndroidBackButton(onPress) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
-}
 
 function useDragToClose(onClose) {
   const offset = useSharedValue(0);

@@ -1,1 +1,5 @@
-export const onboardingRoutes = [];
+import { OnboardingScreen } from './OnboardingScreen';
+
+export const onboardingRoutes = [
+  { name: 'Onboarding', component: OnboardingScreen, groups: ['onboarding'] },
+];

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import {
+  resetDraftRetireAges,
+  savePerson,
+  selectActiveScenario,
+  updateActiveScenario,
+} from '../../store';
+import { getScenarioCopyName } from '../../utils/scenarioCopyName';
+import { splitPersonEdit } from './personEdits';
+import { useFinishEditing } from './useFinishEditing';
+
+/** Returns the submit handler of `form`, which edits `person`. */
+export function useSavePerson(form, person, savedMessage) {
+  const { t } = useTranslation('settings');
+  const dispatch = useDispatch();
+  const scenario = useSelector(selectActiveScenario);
+  const finishEditing = useFinishEditing(form);
+  const { dirtyFields } = form.formState;
+
+  return function savePersonFields(fields) {
+    const { personFields, scenarioPatch } = splitPersonEdit(person, scenario, fields);
+    let outcome = dispatch(savePerson({ id: person.id, ...personFields }));
+    if (scenarioPatch && !outcome.refusal) {
+      const copyName = getScenarioCopyName(scenario.name);
+      outcome = dispatch(updateActiveScenario(scenarioPatch, { copyName }));
+    }
+    // An unsaved slider position would hide the new age on the Dashboard.
+    if (dirtyFields.retireAge) dispatch(resetDraftRetireAges());
+
+    const copyMessage = t('profile.savedWithCopy', { name: scenario.name });
+    finishEditing(outcome, outcome.isCopy ? copyMessage : savedMessage);
+  };
+}

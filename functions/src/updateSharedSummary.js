@@ -4,26 +4,38 @@ import { firestore } from './lib/admin.js';
 import { getHouseholdCollection, householdsRef, readRecord, readRecords } from './lib/documents.js';
 import { buildSummary } from './plan/accounts.js';
 
-// Reads the current accounts instead of the event's data, so event order does not matter.
-async function rebuildSummary(transaction, householdId, uid) {
-  const household = await readRecord(transaction, householdsRef.doc(householdId));
-  if (!household?.memberIds.includes(uid)) return;
-
-  const summaryRef = getHouseholdCollection(householdId, 'shared').doc(uid);
-  const storedSummary = await readRecord(transaction, summaryRef);
+/**
+ * Returns the summary to store, or null if `uid` is not a member or the stored one is current.
+ * Writing an unchanged summary could reveal to the partner when a private account was edited.
+ * Reads the current accounts instead of the event's data, so event order does not matter.
+ */
+async function findChangedSummary(transaction, householdId, uid) {
   const accountsQuery = getHouseholdCollection(householdId, 'accounts').where('ownerId', '==', uid);
-  const summary = buildSummary(householdId, uid, await readRecords(transaction, accountsQuery));
+  const household = await readRecord(transaction, householdsRef.doc(householdId));
+  if (!household?.memberIds.includes(uid)) return null;
 
-  // Writing an unchanged summary could reveal to the partner when a private account was edited.
-  if (!isDeepStrictEqual(summary, storedSummary)) transaction.set(summaryRef, summary);
+  const storedSummary = await readRecord(transaction, getSummaryRef(householdId, uid));
+  const summary = buildSummary(householdId, uid, await readRecords(transaction, accountsQuery));
+  return isDeepStrictEqual(summary, storedSummary) ? null : summary;
+}
+
+function getSummaryRef(householdId, uid) {
+  return getHouseholdCollection(householdId, 'shared').doc(uid);
 }
 
 export const updateSharedSummary = onDocumentWritten(
   { document: 'households/{householdId}/accounts/{accountId}', retry: true },
-  ({ data, params }) => {
+  async ({ data, params: { householdId } }) => {
     const { ownerId } = data.after.data() ?? data.before.data();
-    return firestore.runTransaction((transaction) =>
-      rebuildSummary(transaction, params.householdId, ownerId),
-    );
+    const findChange = (transaction) => findChangedSummary(transaction, householdId, ownerId);
+
+    // A join or a replayed queue emits many events, most of which change nothing. A read-only
+    // transaction detects that without locking the user's accounts.
+    if (!(await firestore.runTransaction(findChange, { readOnly: true }))) return;
+
+    await firestore.runTransaction(async (transaction) => {
+      const summary = await findChange(transaction);
+      if (summary) transaction.set(getSummaryRef(householdId, ownerId), summary);
+    });
   },
 );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { redactAccounts } from '../redactAccounts';
 import { VISIBILITY_LEVELS } from '../visibility';
 

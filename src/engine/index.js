@@ -11,7 +11,7 @@ export {
   itemizeTaxes,
 } from './tax';
 export { calculateHealthGap, estimateHealthGap, getHealthGapDefaults } from './health/healthGap';
-export { calculateBreakEven } from './socialSecurity/breakEven';
+export { calculateBreakEven, listBreakEvenOptions } from './socialSecurity/breakEven';
 export { calculateSocialSecurity } from './socialSecurity/lifetime';
 export { calculateClaimingMatrix } from './socialSecurity/matrix';
 export {

@@ -2,14 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
 import { getCatchUpAlerts } from '../engine';
-import { selectActivePlan, selectPartnerAccounts, selectUid } from '../store';
+import { selectActivePlan, selectUid } from '../store';
 
 const NO_ALERTS = { alerts: [], unknownPersonIds: [] };
 
-const selectCatchUpAlerts = createSelector(
-  [selectActivePlan, (state) => selectPartnerAccounts(state).hasHiddenAssets, selectUid],
-  (plan, hasHiddenAssets, uid) =>
-    plan ? getCatchUpAlerts({ ...plan, hasHiddenAssets }, uid) : NO_ALERTS,
+const selectCatchUpAlerts = createSelector([selectActivePlan, selectUid], (plan, uid) =>
+  plan ? getCatchUpAlerts(plan, uid) : NO_ALERTS,
 );
 
 /** Returns the result of `getCatchUpAlerts` for the accounts that this user may see. */

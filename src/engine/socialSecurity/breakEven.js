@@ -1,6 +1,12 @@
 import { MONTHS_PER_YEAR } from '../dates';
 import { getBeneficiaries } from './beneficiaries';
-import { createClaimant, getAgeInMonth, getMonthAtAge, LATEST_CLAIM_AGE } from './formulas';
+import {
+  createClaimant,
+  getAgeInMonth,
+  getMonthAtAge,
+  LATEST_CLAIM_AGE,
+  MATRIX_CLAIM_AGES,
+} from './formulas';
 import { createDeath } from './lifetime';
 import { createBenefitPeriods, sumBenefits } from './periods';
 
@@ -59,4 +65,24 @@ export function calculateBreakEven(plan, { personId, earlyAge, lateAge = LATEST_
     series,
     breakEven: findBreakEven(claimant, getEarlyTotal, getLateTotal),
   };
+}
+
+/**
+ * Returns `{ personId, agePairs }` for each person who can still choose between two claim ages and
+ * has a benefit of their own. `agePairs` are `{ earlyAge, lateAge }`, the widest first.
+ */
+export function listBreakEvenOptions(plan) {
+  return getBeneficiaries(plan)
+    .filter((person) => !person.isClaimFixed && person.piaMonthly > 0)
+    .map(({ id, earliestClaimAge }) => {
+      const ages = [earliestClaimAge, ...MATRIX_CLAIM_AGES.filter((age) => age > earliestClaimAge)];
+      const agePairs = ages.flatMap((earlyAge) =>
+        ages
+          .filter((age) => age > earlyAge)
+          .reverse()
+          .map((lateAge) => ({ earlyAge, lateAge })),
+      );
+      return { personId: id, agePairs };
+    })
+    .filter(({ agePairs }) => agePairs.length > 0);
 }

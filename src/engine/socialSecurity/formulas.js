@@ -4,6 +4,7 @@ import { getAgeBaseMonth, getYearOfMonth, MONTHS_PER_YEAR } from '../dates';
 
 export const EARLIEST_CLAIM_AGE = 62;
 export const LATEST_CLAIM_AGE = 70;
+export const MATRIX_CLAIM_AGES = [EARLIEST_CLAIM_AGE, 67, LATEST_CLAIM_AGE];
 
 // 20 CFR 404.313 and 404.410.
 const DELAYED_CREDIT_PER_MONTH = 2 / 300;

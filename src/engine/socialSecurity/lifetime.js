@@ -23,16 +23,19 @@ function calculateSurvivorTotal(survivor, deceased, death) {
 /**
  * Returns the monthly benefits of one or two `people`, `{ birthDate, piaMonthly, claimAge,
  * deathAge }`, and the undiscounted household total in today's dollars. The earnings test applies
- * from `startYear` to people with a `salary` and a `retirementYear`.
+ * from `startYear` to people with a `salary` and a `retirementYear`. `lifetimeBenefits` holds each
+ * person's sums before withholding.
  */
 export function calculateSocialSecurity({ people, startYear = 0 }) {
   const claimants = people.map(createClaimant);
   const deaths = people.map(({ deathAge }, index) => createDeath(claimants[index], deathAge));
-  const { periods, withheldByYear } = createTestedPeriods({ people, claimants, deaths, startYear });
-  const grossTotal = sumBy(
+  const {
     periods,
-    (personPeriods) => sumBenefits(personPeriods, 0, Infinity).total,
-  );
+    withheldByYear,
+    claimants: testedClaimants,
+  } = createTestedPeriods({ people, claimants, deaths, startYear });
+  const lifetimeBenefits = periods.map((personPeriods) => sumBenefits(personPeriods, 0, Infinity));
+  const grossTotal = sumBy(lifetimeBenefits, ({ total }) => total);
   const withheldTotal = sumBy([...withheldByYear.values()].flat(), (withheld) => withheld);
   const isCouple = people.length === 2;
 
@@ -45,6 +48,8 @@ export function calculateSocialSecurity({ people, startYear = 0 }) {
       isCouple ? calculateSurvivorTotal(claimant, claimants[1 - index], deaths[1 - index]) : null,
     ),
     lifetimeHouseholdTotal: grossTotal - withheldTotal,
+    lifetimeBenefits,
     withheldTotal,
+    hasExcessEarnings: testedClaimants.map((claimant) => claimant.withheldOwnMonthCount > 0),
   };
 }

@@ -1,20 +1,28 @@
 import { getBeneficiaries } from './beneficiaries';
+import { EARLIEST_CLAIM_AGE, LATEST_CLAIM_AGE, MATRIX_CLAIM_AGES } from './formulas';
 import { calculateSocialSecurity } from './lifetime';
 import { calculateBenefitAtAge } from './pia';
 
-const MATRIX_CLAIM_AGES = [62, 67, 70];
+const ALL_CLAIM_AGES = Array.from(
+  { length: LATEST_CLAIM_AGE - EARLIEST_CLAIM_AGE + 1 },
+  (_, index) => EARLIEST_CLAIM_AGE + index,
+);
+
+function listOptions(person, claimAges) {
+  return (person.isClaimFixed ? [person.claimAge] : claimAges).map((claimAge) => ({
+    claimAge,
+    claimYear: person.birthYear + claimAge,
+    ...calculateBenefitAtAge({ ...person, claimAge }),
+    isDisabled: !person.isClaimFixed && claimAge < person.earliestClaimAge,
+  }));
+}
 
 function createAxis(person) {
-  const claimAges = person.isClaimFixed ? [person.claimAge] : MATRIX_CLAIM_AGES;
   return {
     personId: person.id,
     isClaimFixed: person.isClaimFixed,
-    earliestClaimAge: person.earliestClaimAge,
-    options: claimAges.map((claimAge) => ({
-      claimAge,
-      ...calculateBenefitAtAge({ ...person, claimAge }),
-      isDisabled: !person.isClaimFixed && claimAge < person.earliestClaimAge,
-    })),
+    options: listOptions(person, MATRIX_CLAIM_AGES),
+    allOptions: listOptions(person, ALL_CLAIM_AGES),
   };
 }
 
@@ -28,9 +36,13 @@ function calculateOutcome(people, claimAges, startYear) {
     people: claimingPeople.map((person, index) => ({
       personId: person.id,
       claimAge: person.claimAge,
+      claimYear: person.birthYear + person.claimAge,
+      deathAge: person.deathAge,
       ...calculateBenefitAtAge(person),
       spousalMonthly: result.spousalMonthly[index],
       totalMonthly: result.ownMonthly[index] + result.spousalMonthly[index],
+      lifetimeBenefits: result.lifetimeBenefits[index],
+      hasExcessEarnings: result.hasExcessEarnings[index],
     })),
   };
 }
@@ -58,6 +70,7 @@ function rankCells(rows) {
  * Returns the lifetime household benefit for each pair of claim ages, in today's dollars. For one
  * person, `rowAxis` is null and there is one row. A person whose claim is fixed has one option.
  * `selected` is the outcome of the scenario's own ages, which need not be in the matrix.
+ * An axis's `allOptions` has every whole age from 62 to 70.
  * `intensity` runs from 0 at the lowest enabled total to 1 at the highest.
  */
 export function calculateClaimingMatrix(plan) {

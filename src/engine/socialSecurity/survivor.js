@@ -18,7 +18,8 @@ function getDifferenceReason({ monthly, largerOwnMonthly, benefit }) {
 
 /**
  * Returns the survivor's monthly benefit, in today's dollars, when `deceasedId` dies at `deathAge`
- * (default: the life expectancy). Returns null for a household of one.
+ * (default: the life expectancy). `isDelayed` means that it waits for the survivor's claim age.
+ * Returns null for a household of one.
  */
 export function calculateSurvivorOutcome(plan, { deceasedId, deathAge }) {
   const beneficiaries = getBeneficiaries(plan);
@@ -50,9 +51,12 @@ export function calculateSurvivorOutcome(plan, { deceasedId, deathAge }) {
     deceasedId,
     survivorId: people[1].id,
     deathAge: ageAtDeath,
+    minimumDeathAge: people[0].currentAge,
     deathYear: people[0].birthYear + ageAtDeath,
     startAge: getAgeInMonth(survivor, benefit.startMonth).years,
+    isDelayed: benefit.startMonth > death.firstPayableMonth,
     monthly,
+    monthlyOnDeceasedRecord: benefit.monthly,
     keepsOwnBenefit: monthly === survivorOwnMonthly,
     survivorOwnMonthly,
     deceasedOwnMonthly,

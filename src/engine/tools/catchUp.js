@@ -38,7 +38,8 @@ function createAlert(person, k401Accounts, limits) {
 
 /**
  * Returns an alert for each working person of 50 or more whose 401(k) contributions are below the
- * limit. People whose total is not visible to the user `viewerId` are in `unknownPersonIds`.
+ * limit. `isPartial` marks a partner who also has private accounts, which may include a 401(k).
+ * People whose contributions are not visible to the user `viewerId` are in `unknownPersonIds`.
  */
 export function getCatchUpAlerts(plan, viewerId) {
   const limits = getContributionLimits(plan).k401;
@@ -50,11 +51,11 @@ export function getCatchUpAlerts(plan, viewerId) {
     const k401Accounts = plan.accounts.filter(
       ({ type, holderId }) => type === 'k401' && holderId === person.id,
     );
-    const isTotalUnknown =
-      k401Accounts.some(({ isRedacted }) => isRedacted) ||
-      (record.ownerId !== viewerId && hasUntypedPartnerAssets(plan));
-    if (isTotalUnknown) unknownPersonIds.push(person.id);
-    else if (k401Accounts.length > 0) alerts.push(createAlert(person, k401Accounts, limits));
+    const isPartial = record.ownerId !== viewerId && hasUntypedPartnerAssets(plan);
+    if (k401Accounts.some(({ isRedacted }) => isRedacted)) unknownPersonIds.push(person.id);
+    else if (k401Accounts.length > 0) {
+      alerts.push({ ...createAlert(person, k401Accounts, limits), isPartial });
+    } else if (isPartial) unknownPersonIds.push(person.id);
   }
   return { alerts: alerts.filter(({ room }) => room > 0), unknownPersonIds };
 }

@@ -49,25 +49,31 @@ test.each([
 });
 
 describe('for a partner', () => {
-  function getAlertedIds({ accounts = [], hasHiddenAssets = false }) {
-    const plan = createPlan([dana, luis], {
-      accounts: [create401k('dana', 20000), create401k('luis', 10000), ...accounts],
-      hasHiddenAssets,
-    });
-    const { alerts, unknownPersonIds } = getCatchUpAlerts(plan, 'user-dana');
-    return { alertedIds: alerts.map(({ personId }) => personId), unknownPersonIds };
+  const otherAssets = { type: 'other', holderId: null, isRedacted: true };
+  const shared401k = create401k('luis', 10000);
+
+  function getAlerts(fields) {
+    return getCatchUpAlerts(createPlan([dana, luis], fields), 'user-dana');
   }
 
-  test('a redacted account of another type leaves the alert', () => {
-    const accounts = [{ type: 'rothIra', holderId: 'luis', isRedacted: true }];
-    expect(getAlertedIds({ accounts }).alertedIds).toEqual(['dana', 'luis']);
+  test('a redacted account of another type leaves the alert complete', () => {
+    const accounts = [shared401k, { type: 'rothIra', holderId: 'luis', isRedacted: true }];
+    expect(getAlerts({ accounts }).alerts).toMatchObject([{ personId: 'luis', isPartial: false }]);
+  });
+
+  test('Other assets mark only the partner’s alert as partial', () => {
+    const accounts = [create401k('dana', 20000), shared401k, otherAssets];
+    expect(getAlerts({ accounts }).alerts).toMatchObject([
+      { personId: 'dana', isPartial: false },
+      { personId: 'luis', contribution: 10000, isPartial: true },
+    ]);
   });
 
   test.each([
-    ['a redacted 401(k)', { accounts: [{ ...create401k('luis', 0), isRedacted: true }] }],
-    ['Other assets', { accounts: [{ type: 'other', holderId: null, isRedacted: true }] }],
+    ['a redacted 401(k)', { accounts: [shared401k, { ...shared401k, isRedacted: true }] }],
+    ['only Other assets', { accounts: [otherAssets] }],
     ['hidden assets', { hasHiddenAssets: true }],
-  ])('with %s the total is unknown and there is no alert', (_, options) => {
-    expect(getAlertedIds(options)).toEqual({ alertedIds: ['dana'], unknownPersonIds: ['luis'] });
+  ])('with %s the total is unknown and there is no alert', (_, fields) => {
+    expect(getAlerts(fields)).toEqual({ alerts: [], unknownPersonIds: ['luis'] });
   });
 });

@@ -43,6 +43,8 @@ export const lightColors = {
   seriesTraditional: '#7A80F0',
   seriesTaxable: '#DB7426',
   seriesRoth: '#D1478C',
+  seriesOtherIncome: '#14968A',
+  seriesCash: '#8A6D1B',
 };
 
 export const darkColors = {
@@ -83,6 +85,8 @@ export const darkColors = {
   seriesTraditional: '#7A80F0',
   seriesTaxable: '#F5A265',
   seriesRoth: '#F283B8',
+  seriesOtherIncome: '#4FD1BE',
+  seriesCash: '#E3D27A',
 };
 
 export const typography = {

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { ExplanationSheet } from '../../components/common';
 import { selectDollarMode, selectIsPlanOwner } from '../../store';
+import { useArticleLink } from '../faq/useArticleLink';
 import { buildExplanation } from './buildExplanation';
 
 function hasRequestedYear({ years }, { year }) {
@@ -20,6 +21,7 @@ function FigureSheet({ request, plan, projection, sourceName, onClose }) {
     () => buildExplanation(request, { plan, projection, dollarMode, i18n }),
     [request, plan, projection, dollarMode, i18n],
   );
+  const article = useArticleLink(articleId);
   const editAction = {
     label: t('editAssumptions'),
     onPress: () => navigation.navigate('Assumptions'),
@@ -27,10 +29,7 @@ function FigureSheet({ request, plan, projection, sourceName, onClose }) {
   const explanation = {
     ...text,
     title: sourceName ? t('sourceTitle', { title, source: sourceName }) : title,
-    article: {
-      label: t('article'),
-      onPress: () => navigation.navigate('FaqArticle', { articleId }),
-    },
+    article,
     actions: hasAssumptions && isPlanOwner ? [editAction] : [],
   };
 

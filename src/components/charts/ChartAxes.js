@@ -8,22 +8,18 @@ import { selectXLabels, X_LABEL_WIDTH } from './plot';
 const X_LABEL_GAP = 6;
 
 /**
- * Grid lines and axis labels of `plot`. `firstValue` is always a candidate x label, printed as
- * `firstLabel` when given. `highlightedValue` is printed in bold.
+ * Grid lines and axis labels of `plot`. `firstValue` and `lastValue` take priority over the ticks,
+ * and `firstLabel` replaces the text of the former. `highlightedValue` is printed in bold.
  */
 export const ChartAxes = memo(function ChartAxes({
   plot,
   firstValue,
   firstLabel,
+  lastValue,
   highlightedValue,
 }) {
   const { colors } = useAppTheme();
-  const priorityValues = [highlightedValue, firstValue].filter(Number.isFinite);
-  const getLabelPosition = (value) => ({
-    top: plot.bottom + X_LABEL_GAP,
-    left: Math.min(plot.getX(value) - X_LABEL_WIDTH / 2, plot.width - X_LABEL_WIDTH + X_LABEL_GAP),
-    width: X_LABEL_WIDTH,
-  });
+  const priorityValues = [highlightedValue, firstValue, lastValue].filter(Number.isFinite);
 
   return (
     <>
@@ -33,13 +29,17 @@ export const ChartAxes = memo(function ChartAxes({
           <View style={{ height: 1, marginLeft: plot.left, backgroundColor: colors.divider }} />
         </View>
       ))}
-      {selectXLabels(plot, priorityValues).map((value) => (
+      {selectXLabels(plot, priorityValues).map(({ value, x }) => (
         <ChartLabel
           key={value}
           align="center"
           color={value === highlightedValue ? 'text' : 'textSecondary'}
           isStrong={value === highlightedValue}
-          position={getLabelPosition(value)}
+          position={{
+            top: plot.bottom + X_LABEL_GAP,
+            left: x - X_LABEL_WIDTH / 2,
+            width: X_LABEL_WIDTH,
+          }}
         >
           {value === firstValue && firstLabel ? firstLabel : value}
         </ChartLabel>

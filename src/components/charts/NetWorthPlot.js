@@ -32,7 +32,12 @@ export function NetWorthPlot({
 
   return (
     <>
-      <ChartAxes plot={plot} firstValue={points[0].year} highlightedValue={selectedPoint?.year} />
+      <ChartAxes
+        plot={plot}
+        firstValue={points[0].year}
+        lastValue={points.at(-1).year}
+        highlightedValue={selectedPoint?.year}
+      />
       <Reveal width={width} height={height}>
         <Svg width={width} height={height}>
           <GradientArea coordinates={coordinates} bottom={plot.bottom} color={colors.chartFill} />

@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { truncateText } from '../../utils/truncateText';
 import { AppText } from '../common/AppText';
 import { PersonAvatar } from '../common/PersonAvatar';
+
+const MAX_NAME_LENGTH = 10;
 
 /** Avatar and "<name> retires at", followed by `children`. */
 export function RetirementHeading({ name, role, style, children }) {
@@ -12,8 +15,8 @@ export function RetirementHeading({ name, role, style, children }) {
   return (
     <View style={[styles.heading, style]}>
       <PersonAvatar name={name} role={role} size={26} />
-      <AppText variant="titleSmall" numberOfLines={1} ellipsizeMode="middle" style={styles.text}>
-        {t('retiresAt', { name })}
+      <AppText variant="titleSmall" style={styles.text}>
+        {t('retiresAt', { name: truncateText(name, MAX_NAME_LENGTH) })}
       </AppText>
       {children}
     </View>

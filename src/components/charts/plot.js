@@ -3,9 +3,10 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 
 import { formatAxisCurrency } from '../../utils/format';
 
-export const X_AXIS_HEIGHT = 24;
 export const X_LABEL_WIDTH = 44;
 
+const X_AXIS_HEIGHT = 24;
+const X_LABEL_END_INSET = 16;
 const RIGHT_INSET = 6;
 const Y_LABEL_CHARACTER_WIDTH = 8;
 const Y_LABEL_GAP = 8;
@@ -39,14 +40,16 @@ export function createPlot({ width, height, topInset, xDomain, maximumValue }) {
 }
 
 /**
- * Returns the x-axis values to label. `priorityValues` come first, and a value is omitted when its
- * label would overlap an earlier one.
+ * Returns `{ value, x }` for each x-axis label, `x` being its center. `priorityValues` come first,
+ * and a value is omitted when its label would overlap an earlier one.
  */
-export function selectXLabels({ getX, xTicks }, priorityValues) {
-  return [...priorityValues, ...xTicks].reduce((selected, value) => {
-    const hasRoom = selected.every((other) => Math.abs(getX(other) - getX(value)) >= X_LABEL_WIDTH);
-    return hasRoom ? [...selected, value] : selected;
-  }, []);
+export function selectXLabels({ getX, xTicks, width }, priorityValues) {
+  return [...priorityValues, ...xTicks]
+    .map((value) => ({ value, x: Math.min(getX(value), width - X_LABEL_END_INSET) }))
+    .reduce((selected, label) => {
+      const hasRoom = selected.every(({ x }) => Math.abs(x - label.x) >= X_LABEL_WIDTH);
+      return hasRoom ? [...selected, label] : selected;
+    }, []);
 }
 
 /** Converts `{ year, value }` points to `[x, y]` coordinates. */

@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: spacing.sm,
     paddingVertical: 5,
     paddingLeft: 10,
     paddingRight: spacing.xs,

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon, SectionHeader } from '../../components/common';
-import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
-
-const MIN_THREE_COLUMN_WIDTH = 375;
+import { useIsNarrow } from './useIsNarrow';
 
 function getIncomeRoute(segment) {
   return ['Income', { screen: 'IncomeHome', params: { segment } }];
@@ -24,8 +22,7 @@ const DESTINATIONS = [
 export function ExploreGrid() {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
-  const flexBasis = useStackedLayout() || isNarrow ? '45%' : '30%';
+  const flexBasis = useIsNarrow() ? '45%' : '30%';
 
   return (
     <>
@@ -39,7 +36,7 @@ export function ExploreGrid() {
             style={[styles.tile, { flexBasis }]}
           >
             <Icon name={icon} size={26} color="primary" />
-            <AppText variant="bodyStrong" align="center">
+            <AppText variant="bodyStrong" align="center" style={styles.label}>
               {t(`explore.${id}`)}
             </AppText>
           </Card>
@@ -50,6 +47,7 @@ export function ExploreGrid() {
 }
 
 const styles = StyleSheet.create({
+  label: { fontSize: 14 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: 14 },
 });

@@ -53,6 +53,7 @@ export function ExitPreviewButton() {
     <HeaderPill
       icon="close"
       label={t('preview.exit')}
+      accessibleName={t('preview.exitLabel')}
       onPress={() => dispatch(setPartnerPreview(false))}
     />
   );

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Screen, useScreenBodyHeight } from '../../components/common';
-import { spacing } from '../../constants/theme';
+import { Screen } from '../../components/common';
 import {
   selectBaselineScenario,
   selectPartnerPerson,
@@ -13,24 +11,15 @@ import {
 } from '../../store';
 import { useExplanation } from '../explanations/useExplanation';
 import { ScenarioPicker } from '../shared/ScenarioPicker';
-import { CurveCard } from './CurveCard';
 import { ExploreGrid } from './ExploreGrid';
 import { HouseholdButton } from './HouseholdButton';
 import { KeyFigures } from './KeyFigures';
 import { LivePlanProvider } from './LivePlan';
 import { LiveSignalBadge, LiveSignalSummary } from './LiveSignal';
+import { Overview } from './Overview';
 import { ExitPreviewButton, PartnerPreviewCard, PartnerPreviewNotice } from './PartnerPreview';
-import { RetirementAgesCard } from './RetirementAgesCard';
 import { SetupChecklist } from './SetupChecklist';
 import { TaxYearNote } from './TaxYearNote';
-
-const MAX_OVERVIEW_HEIGHT = 640;
-
-/** Fills the part of the screen that is visible without scrolling. */
-function Overview({ children }) {
-  const minHeight = Math.min(useScreenBodyHeight(), MAX_OVERVIEW_HEIGHT);
-  return <View style={[styles.overview, { minHeight }]}>{children}</View>;
-}
 
 function useBaseline(isPreview) {
   const { id } = useSelector(selectBaselineScenario);
@@ -56,11 +45,11 @@ export function PlanDashboard({ plan, projection, isPreview }) {
         collapsedHeaderRight={!isPreview && <LiveSignalBadge />}
         headerContent={<LiveSignalSummary onExplain={openExplanation} />}
       >
-        <Overview>
-          {isPreview && <PartnerPreviewNotice />}
-          <CurveCard baselineProjection={baseline.projection} onExplain={openExplanation} />
-          <RetirementAgesCard />
-        </Overview>
+        <Overview
+          header={isPreview && <PartnerPreviewNotice />}
+          baselineProjection={baseline.projection}
+          onExplain={openExplanation}
+        />
         <KeyFigures plan={plan} projection={projection} onExplain={openExplanation} />
         {!isPreview && (
           <>
@@ -75,5 +64,3 @@ export function PlanDashboard({ plan, projection, isPreview }) {
     </LivePlanProvider>
   );
 }
-
-const styles = StyleSheet.create({ overview: { gap: spacing.md } });

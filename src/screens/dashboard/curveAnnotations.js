@@ -1,3 +1,7 @@
+import { truncateText } from '../../utils/truncateText';
+
+const MAX_NAME_LENGTH = 12;
+
 // `timeline` is the result of createTimeline(plan); its people are in the order of plan.people.
 
 /** Returns the point that the readout shows before any scrubbing. */
@@ -18,6 +22,7 @@ export function getRetirementMarkers(plan, timeline) {
 export function getLivingAges(plan, { people, firstDeath }, year) {
   return plan.people.flatMap(({ displayLabel }, index) => {
     const hasDied = index === firstDeath?.personIndex && year > firstDeath.year;
-    return hasDied ? [] : [{ name: displayLabel, age: year - people[index].birthYear }];
+    const name = truncateText(displayLabel, MAX_NAME_LENGTH);
+    return hasDied ? [] : [{ name, age: year - people[index].birthYear }];
   });
 }

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { findPoint } from '../../components/charts/plot';
+import { Card, useScreenBodyHeight } from '../../components/common';
+import { spacing } from '../../constants/theme';
+import { createTimeline } from '../../engine';
+import { selectDollarMode } from '../../store';
+import { DollarModeToggle } from '../shared/DollarModeToggle';
+import { getNetWorthPoints } from '../shared/netWorthPoints';
+import { getLivingAges, getMiddlePoint, getRetirementMarkers } from './curveAnnotations';
+import { CurveCard } from './CurveCard';
+import { CurveLegend } from './CurveLegend';
+import { CurveNotices } from './CurveNotices';
+import { useLivePlan } from './LivePlan';
+import { RetirementAgesCard } from './RetirementAgesCard';
+import { useIsNarrow } from './useIsNarrow';
+
+const MAX_HEIGHT = 640;
+const SHORT_WINDOW_HEIGHT = 720;
+
+/**
+ * The curve and the sliders, below an optional `header`, sized to be visible without scrolling. In
+ * a short window the legend and notices follow the sliders. `baselineProjection` is drawn dashed
+ * unless it is the projection shown.
+ */
+export function Overview({ header, baselineProjection, onExplain }) {
+  const { t } = useTranslation('dashboard');
+  const { plan, projection, isDragging } = useLivePlan();
+  const dollarMode = useSelector(selectDollarMode);
+  const [scrubbedYear, setScrubbedYear] = useState(null);
+  const minHeight = Math.min(useScreenBodyHeight(), MAX_HEIGHT);
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isNarrow = useIsNarrow();
+
+  const timeline = createTimeline(plan);
+  const points = getNetWorthPoints(projection, dollarMode);
+  const hasBaseline = baselineProjection !== projection;
+  const baselinePoints = hasBaseline ? getNetWorthPoints(baselineProjection, dollarMode) : null;
+  const selectedPoint = findPoint(points, scrubbedYear) ?? getMiddlePoint(points);
+  const ages = getLivingAges(plan, timeline, selectedPoint.year);
+  const markers = getRetirementMarkers(plan, timeline);
+
+  const details = (
+    <View style={styles.details}>
+      <CurveLegend
+        scenarioName={plan.scenario.name}
+        baselinePoint={findPoint(baselinePoints, selectedPoint.year)}
+        markers={markers}
+        onExplain={onExplain}
+      />
+      {isNarrow && <DollarModeToggle />}
+      <CurveNotices />
+    </View>
+  );
+
+  return (
+    <>
+      <View style={[styles.overview, { minHeight }]}>
+        {header}
+        <CurveCard
+          selectedPoint={selectedPoint}
+          toggle={!isNarrow && <DollarModeToggle />}
+          onExplain={onExplain}
+          points={points}
+          comparisonPoints={baselinePoints}
+          markers={markers}
+          tooltip={ages.map((person) => t('personAge', person)).join(' · ')}
+          isScaleLocked={isDragging}
+          onSelectYear={setScrubbedYear}
+        >
+          {!isShort && details}
+        </CurveCard>
+        <RetirementAgesCard />
+      </View>
+      {isShort && <Card>{details}</Card>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { gap: spacing.md }, details: { gap: spacing.sm } });

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon } from '../../components/common';
+import { spacing } from '../../constants/theme';
+
+const ACCESSORY_SIZE = 18;
+
+/** The line below a row's title: badges as children, then the non-empty `captions`. */
+export function RowTags({ captions = [], children }) {
+  const caption = captions.filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.tags}>
+      {children}
+      {caption !== '' && (
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** An amount aligned with those of rows that have a chevron. `icon` takes the chevron's position. */
+export function AlignedAmount({ amount, icon, color }) {
+  return (
+    <View style={styles.amount}>
+      <AppText variant="titleSmall" color={color} isNumeric>
+        {amount}
+      </AppText>
+      <View style={styles.accessory}>{icon && <Icon name={icon} size={ACCESSORY_SIZE} />}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  caption: { flexShrink: 1 },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  accessory: { width: ACCESSORY_SIZE },
+});

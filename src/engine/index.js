@@ -21,7 +21,7 @@ export {
 } from './socialSecurity/pia';
 export { calculateSurvivorOutcome } from './socialSecurity/survivor';
 export { getCatchUpAlerts } from './tools/catchUp';
-export { estimateQcd, getQcdDefaults } from './tools/qcd';
+export { estimateQcd, getQcdDefaults, getQcdEligibility } from './tools/qcd';
 export { calculateSepp, estimateSepp, getSeppDefaults } from './tools/sepp';
 export {
   calculateProjection,

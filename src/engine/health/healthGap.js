@@ -125,6 +125,7 @@ export function estimateHealthGap(plan, { magi, premiumMonthly = null }) {
     years,
     totalPremium,
     totalSubsidy,
+    totalSubsidyAtCliff: sumBy(years, ({ subsidyAtCliff }) => subsidyAtCliff),
     totalNetCost,
     annualCostPerPerson:
       totalNetCost === null || years.length === 0

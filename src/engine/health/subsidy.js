@@ -41,9 +41,10 @@ export function createCoverage(enrollees) {
   const periods = [];
   let premium = 0;
   let coveredMonthCount = 0;
-  const sorted = [...enrollees].sort((first, second) => first.monthCount - second.monthCount);
+  const sorted = enrollees.slice().sort((first, second) => first.monthCount - second.monthCount);
   let monthlyTotal = sorted.reduce((sum, { monthlyPremium }) => sum + monthlyPremium, 0);
-  for (const { monthCount, monthlyPremium } of sorted) {
+  for (let index = 0; index < sorted.length; index += 1) {
+    const { monthCount, monthlyPremium } = sorted[index];
     if (monthCount > coveredMonthCount) {
       periods.push({
         yearFraction: (monthCount - coveredMonthCount) / MONTHS_PER_YEAR,

@@ -26,6 +26,7 @@ function createAlert(person, k401Accounts, limits) {
     age,
     accountIds: k401Accounts.map(({ id }) => id),
     contribution,
+    deferral: limits.deferral,
     catchUp,
     limit,
     room: limit - contribution,

@@ -12,18 +12,21 @@ function getLimitingFactor({ giftAmount, limit, iraBalance }) {
   return iraBalance < limit ? 'iraBalance' : 'annualLimit';
 }
 
+/** Returns the `startDate` and `startYear` of age 70½, and whether `today` has reached it. */
+export function getQcdEligibility({ birthDate, today }) {
+  const startDate = addMonthsToDate(birthDate, QCD_AGE_MONTHS);
+  return { isEligible: today >= startDate, startDate, startYear: getQcdStartYear(birthDate) };
+}
+
 /**
  * Returns the tax that one year's gift from a Traditional IRA saves. Before 70½, `isEligible` is
  * false and `savings` previews a gift made from `startDate` on.
  */
 export function estimateQcd(plan, { birthDate, today, giftAmount, iraBalance, marginalRatePct }) {
-  const startDate = addMonthsToDate(birthDate, QCD_AGE_MONTHS);
   const limit = getContributionLimits(plan).qcd;
   const qualifiedAmount = Math.min(giftAmount, limit, iraBalance);
   return {
-    isEligible: today >= startDate,
-    startDate,
-    startYear: getQcdStartYear(birthDate),
+    ...getQcdEligibility({ birthDate, today }),
     limit,
     qualifiedAmount,
     limitedBy: getLimitingFactor({ giftAmount, limit, iraBalance }),

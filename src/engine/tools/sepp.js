@@ -24,14 +24,19 @@ function getAnnuityFactor(age, rate) {
   return factor;
 }
 
-/** Returns the annual amount of each method. `age` is the first payment's year − birth year. */
-export function calculateSepp({ age, balance, interestRatePct }) {
+function getDivisors(age, interestRatePct) {
   const rate = interestRatePct / 100;
   return {
-    rmd: balance / lifeTables.singleLife[age],
-    amortization: balance / getAmortizationFactor(age, rate),
-    annuitization: balance / getAnnuityFactor(age, rate),
+    rmd: lifeTables.singleLife[age],
+    amortization: getAmortizationFactor(age, rate),
+    annuitization: getAnnuityFactor(age, rate),
   };
+}
+
+/** Returns the annual amount of each method. `age` is the first payment's year − birth year. */
+export function calculateSepp({ age, balance, interestRatePct }) {
+  const divisors = getDivisors(age, interestRatePct);
+  return Object.fromEntries(METHODS.map((method) => [method, balance / divisors[method]]));
 }
 
 /** Returns the later of the fifth anniversary of `firstPaymentDate` and the date of age 59½. */
@@ -58,16 +63,18 @@ export function estimateSepp({ birthDate, today, age, balance, interestRatePct }
     return { isEligible: false };
   }
   const amounts = calculateSepp({ age: Math.floor(age), balance, interestRatePct });
+  const divisors = getDivisors(Math.floor(age), interestRatePct);
   const largestAmount = Math.max(...Object.values(amounts));
   return {
     isEligible: true,
     methods: METHODS.map((method) => ({
       method,
+      divisor: divisors[method],
       annual: amounts[method],
       monthly: amounts[method] / MONTHS_PER_YEAR,
       fractionOfLargest: largestAmount > 0 ? amounts[method] / largestAmount : 0,
     })),
-    lifeExpectancy: lifeTables.singleLife[Math.floor(age)],
+    lifeExpectancy: divisors.rmd,
     firstPaymentDate,
     lockEndDate:
       firstPaymentDate < today ? null : getSeppLockEndDate({ birthDate, firstPaymentDate }),

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, DividedList, KeyValueRow } from '../../components/common';
+import { spacing } from '../../constants/theme';
+import { formatCurrency } from '../../utils/format';
+
+const FULL_YEAR_MONTH_COUNT = 12;
+
+function YearRow({ gapYear, people }) {
+  const { t } = useTranslation('tools');
+  const { year, enrollees, premium, subsidy, netCost } = gapYear;
+  const describeEnrollee = ({ personId, age, monthCount }) => {
+    const name = people.find(({ id }) => id === personId).displayLabel;
+    return monthCount < FULL_YEAR_MONTH_COUNT
+      ? t('healthGap.years.enrolleeMonths', { name, age, count: monthCount })
+      : t('healthGap.years.enrollee', { name, age });
+  };
+
+  return (
+    <View style={styles.row}>
+      <KeyValueRow
+        label={
+          <AppText>
+            <AppText variant="bodyStrong">{year}</AppText>
+            {' · '}
+            {enrollees.map(describeEnrollee).join(', ')}
+          </AppText>
+        }
+        value={netCost === null ? t('common:notEstimated') : formatCurrency(netCost)}
+      />
+      <AppText variant="caption" color="textSecondary" isNumeric>
+        {t(subsidy > 0 ? 'healthGap.years.premiumLessSubsidy' : 'healthGap.years.premium', {
+          premium: formatCurrency(premium),
+          subsidy: formatCurrency(subsidy),
+        })}
+      </AppText>
+    </View>
+  );
+}
+
+/** The `years` of an `estimateHealthGap` result. */
+export function HealthGapYears({ years, people }) {
+  const { t } = useTranslation('tools');
+
+  return (
+    <Card
+      padding="rows"
+      title={t('healthGap.years.title')}
+      headerRight={t('healthGap.years.caption')}
+    >
+      <DividedList inset={0}>
+        {years.map((gapYear) => (
+          <YearRow key={gapYear.year} gapYear={gapYear} people={people} />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: spacing.md },
+});

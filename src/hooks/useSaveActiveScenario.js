@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { MAX_LENGTHS } from '../../functions/shared/limits';
 import { useSnackbar } from '../components/common';
 import { useHaptics } from '../components/theme/haptics';
 import { selectActiveScenario, selectPartnerPerson } from '../store';
 import { describeRefusal } from '../utils/describeRefusal';
+import { getScenarioCopyName } from '../utils/scenarioCopyName';
 
 /**
  * Returns `saveActiveScenario(createThunk, savedMessage)`, which dispatches
@@ -21,8 +21,7 @@ export function useSaveActiveScenario() {
   const partnerName = useSelector(selectPartnerPerson)?.displayLabel;
 
   return function saveActiveScenario(createThunk, savedMessage) {
-    const maxNameLength = MAX_LENGTHS.scenarioName - t('scenarioCopy.name', { name: '' }).length;
-    const copyName = t('scenarioCopy.name', { name: scenarioName.slice(0, maxNameLength) });
+    const copyName = getScenarioCopyName(scenarioName);
     const { refusal, isCopy } = dispatch(createThunk({ copyName }));
     if (refusal) {
       haptics.playWarning();

@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Screen } from '../../components/common';
+import { Card, Screen } from '../../components/common';
 import {
   selectBaselineScenario,
   selectPartnerPerson,
@@ -9,6 +10,7 @@ import {
   selectSharedScenarioPlan,
   selectSharedScenarioProjection,
 } from '../../store';
+import { PartnerView } from '../accounts/PartnerView';
 import { useExplanation } from '../explanations/useExplanation';
 import { ScenarioPicker } from '../shared/ScenarioPicker';
 import { ExploreGrid } from './ExploreGrid';
@@ -33,6 +35,7 @@ function useBaseline(isPreview) {
 
 /** The Dashboard of a plan with accounts. With `isPreview`, `plan` holds what both partners see. */
 export function PlanDashboard({ plan, projection, isPreview }) {
+  const { t } = useTranslation('dashboard');
   const partner = useSelector(selectPartnerPerson);
   const baseline = useBaseline(isPreview);
   const { openExplanation, explanationSheet } = useExplanation(plan, projection, { baseline });
@@ -51,7 +54,11 @@ export function PlanDashboard({ plan, projection, isPreview }) {
           onExplain={openExplanation}
         />
         <KeyFigures plan={plan} projection={projection} onExplain={openExplanation} />
-        {!isPreview && (
+        {isPreview ? (
+          <Card padding="rows" title={t('preview.accounts', { name: partner.displayLabel })}>
+            <PartnerView />
+          </Card>
+        ) : (
           <>
             <SetupChecklist />
             {partner && <PartnerPreviewCard partner={partner} />}

@@ -11,12 +11,12 @@ export const FIELD_TEXT_STYLE = { fontSize: 16, fontWeight: '500' };
  * Draws `label` on the outline of `children` and the message below. The label is always in this
  * position and wraps, where Paper's floating label would be truncated in a narrow column.
  */
-export function FieldFrame({ label, isFocused, children, ...messageProps }) {
+export function FieldFrame({ ref, label, isFocused, children, ...messageProps }) {
   const { colors } = useAppTheme();
   const validColor = isFocused ? 'primary' : 'textSecondary';
 
   return (
-    <View>
+    <View ref={ref}>
       <AppText
         aria-hidden
         variant="caption"

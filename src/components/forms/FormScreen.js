@@ -1,12 +1,14 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button, Screen } from '../common';
 import { DiscardPrompt } from './DiscardPrompt';
 import { Form } from './Form';
+import { FormScrollContext } from './useScrollOnFocus';
 
 // Leaves room between the focused input and the keyboard for a hint or an error.
-const KEYBOARD_SCROLL_PROPS = { bottomOffset: 72 };
+const KEYBOARD_OFFSET = 72;
 
 /**
  * A `Screen` that edits `form`, a result of `useAppForm`, and keeps the focused field above the
@@ -24,6 +26,7 @@ export function FormScreen({
   ...screenProps
 }) {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
   const isSubmitting = form.formState.isSubmitting || isBusy;
 
   function submitForm() {
@@ -32,22 +35,24 @@ export function FormScreen({
 
   return (
     <Form form={form} onDone={shouldSubmitOnDone ? submitForm : undefined}>
-      <Screen
-        ScrollComponent={KeyboardAwareScrollView}
-        scrollProps={KEYBOARD_SCROLL_PROPS}
-        footer={
-          onSubmit && (
-            <Button
-              label={submitLabel ?? t('actions.save')}
-              isBusy={isSubmitting}
-              onPress={submitForm}
-            />
-          )
-        }
-        {...screenProps}
-      >
-        {children}
-      </Screen>
+      <FormScrollContext value={scrollRef}>
+        <Screen
+          ScrollComponent={KeyboardAwareScrollView}
+          scrollProps={{ ref: scrollRef, bottomOffset: KEYBOARD_OFFSET }}
+          footer={
+            onSubmit && (
+              <Button
+                label={submitLabel ?? t('actions.save')}
+                isBusy={isSubmitting}
+                onPress={submitForm}
+              />
+            )
+          }
+          {...screenProps}
+        >
+          {children}
+        </Screen>
+      </FormScrollContext>
       {hasDiscardPrompt && <DiscardPrompt form={form} />}
     </Form>
   );

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { parseFormValue } from '../../utils/valueTypes';
 import { OutlinedInput } from './OutlinedInput';
-import { useField } from './useField';
+import { useTextInputField } from './useField';
 
 /** A keypad with digits, a period and a minus. The number pads of iOS have no minus. */
 export const SIGNED_KEYPAD = Platform.select({
@@ -22,9 +22,7 @@ function formatFormValue(valueType, formValue) {
  * field, or the text itself while it does not parse. Typed text is formatted only on blur.
  */
 export function ParsedField({ name, valueType, ...inputProps }) {
-  const { ref, value, onChange, onBlur, error, returnKeyProps } = useField(name, {
-    isTextInput: true,
-  });
+  const { ref, value, onChange, onBlur, error, returnKeyProps } = useTextInputField(name);
   const [draft, setDraft] = useState(null);
   // `setValue` or `reset` on the focused field replaces the draft.
   const isDraftCurrent = draft !== null && draft.formValue === value;

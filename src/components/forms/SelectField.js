@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import { useField } from './useField';
 export function SelectField({ name, label, options, searchLabel, ...messageProps }) {
   const { t } = useTranslation('forms');
   const { colors } = useAppTheme();
-  const { ref, value, onChange, error } = useField(name);
+  const { viewRef, value, onChange, error } = useField(name);
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
   const selectedOption = options.find((option) => option.value === value);
@@ -35,10 +35,8 @@ export function SelectField({ name, label, options, searchLabel, ...messageProps
     onChange(selectedValue);
   }
 
-  useImperativeHandle(ref, () => ({ focus: openSheet }));
-
   return (
-    <FieldFrame label={label} error={error} isFocused={isOpen} {...messageProps}>
+    <FieldFrame ref={viewRef} label={label} error={error} isFocused={isOpen} {...messageProps}>
       <Touchable
         label={label}
         aria-valuetext={displayText}

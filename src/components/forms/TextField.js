@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { OutlinedInput } from './OutlinedInput';
-import { useField } from './useField';
+import { useTextInputField } from './useField';
 
 /** Free text. `counterMax` shows a character counter; longer text is an error, never truncated. */
 export function TextField({ name, counterMax, ...inputProps }) {
   const { t } = useTranslation('forms');
-  const { ref, value, onChange, onBlur, error, returnKeyProps } = useField(name, {
-    isTextInput: true,
-  });
+  const { ref, value, onChange, onBlur, error, returnKeyProps } = useTextInputField(name);
   const text = value ?? '';
 
   return (

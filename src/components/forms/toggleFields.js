@@ -33,11 +33,11 @@ export function SwitchField({ name, label, hint }) {
 }
 
 export function CheckboxField({ name, label, hint }) {
-  const { value, onChange, error } = useField(name);
+  const { value, onChange, error, viewRef } = useField(name);
   const uncheckedColor = error ? 'signalRed' : 'outline';
 
   return (
-    <View>
+    <View ref={viewRef}>
       <Touchable
         role="checkbox"
         label={label}

@@ -13,7 +13,7 @@ import { RetirementFields, useCurrentAge } from './personFields';
 
 function RetirementAgePicker({ today, role }) {
   const { t } = useTranslation('onboarding', { keyPrefix: 'person' });
-  const { value, onChange, error } = useField('retireAge');
+  const { value, onChange, error, viewRef } = useField('retireAge');
   const birthDate = useWatch({ name: 'birthDate' });
   const age = useCurrentAge(today);
   const retireAge = value ?? getDefaultRetireAge(age);
@@ -21,7 +21,7 @@ function RetirementAgePicker({ today, role }) {
   const isWithinSlider = minimumAge < SLIDER_AGES.max;
 
   return (
-    <View>
+    <View ref={viewRef}>
       <Stepper
         label={t('retireAge')}
         value={retireAge}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText, Card, KeyValueRow, Notice } from '../../components/common';
+import { Card, DividedList, KeyValueRow, ListRow, Notice } from '../../components/common';
 import { formatCurrency, formatPercent } from '../../utils/format';
 import { TaxNotes } from './TaxNotes';
 
@@ -10,14 +9,14 @@ export function AssumptionsSummary({ household, ownerName }) {
   const { t } = useTranslation('settings');
   const { stateCode, benchmarkPremiumMonthly: premium } = household;
 
-  const renderRow = (name, value) => (
-    <View>
-      <KeyValueRow label={t(`assumptions.${name}`)} value={value} />
-      <AppText variant="caption" color="textSecondary">
-        {t(`assumptions.summaries.${name}`)}
-      </AppText>
-    </View>
-  );
+  const formattedValues = {
+    inflationPct: formatPercent(household.inflationPct),
+    defaultReturnPct: formatPercent(household.defaultReturnPct),
+    planEndAge: household.planEndAge,
+    survivorSpendingPct: formatPercent(household.survivorSpendingPct),
+    benchmarkPremiumMonthly: premium === null ? t('assumptions.average') : formatCurrency(premium),
+    hasPartnerHealthCoverage: t(household.hasPartnerHealthCoverage ? 'yes' : 'no'),
+  };
 
   return (
     <>
@@ -27,24 +26,20 @@ export function AssumptionsSummary({ household, ownerName }) {
           title={t('assumptions.readOnlyTitle', { name: ownerName })}
           message={t('assumptions.readOnlyMessage')}
         />
-        {renderRow('inflationPct', formatPercent(household.inflationPct))}
-        {renderRow('defaultReturnPct', formatPercent(household.defaultReturnPct))}
-        {renderRow('planEndAge', household.planEndAge)}
-        {renderRow('survivorSpendingPct', formatPercent(household.survivorSpendingPct))}
+        <DividedList inset={0}>
+          {Object.entries(formattedValues).map(([name, value]) => (
+            <ListRow
+              key={name}
+              title={t(`assumptions.${name}`)}
+              subtitle={t(`assumptions.summaries.${name}`)}
+              amount={value}
+            />
+          ))}
+        </DividedList>
       </Card>
       <Card title={t('assumptions.groups.tax')}>
         <KeyValueRow label={t('forms:state.label')} value={t(`forms:states.${stateCode}`)} />
         <TaxNotes stateCode={stateCode} isCouple />
-      </Card>
-      <Card title={t('assumptions.groups.health')}>
-        {renderRow(
-          'benchmarkPremiumMonthly',
-          premium === null ? t('assumptions.nationalAverage') : formatCurrency(premium),
-        )}
-        {renderRow(
-          'hasPartnerHealthCoverage',
-          t(household.hasPartnerHealthCoverage ? 'yes' : 'no'),
-        )}
       </Card>
     </>
   );

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { ListRow, PendingBadge, StatusBadge } from '../../components/common';
+import { useAppTheme } from '../../components/theme/useAppTheme';
+import { radii, spacing } from '../../constants/theme';
+import { TONES } from '../../constants/tones';
+import { isHolderInPlan } from '../../engine';
+import { selectPendingRecordIds } from '../../store';
+import { formatCurrency } from '../../utils/format';
+import { RowTags } from '../accounts/RowParts';
+import { useHolders } from '../accounts/useHolders';
+import { CASH_FLOW_TYPE_ICONS } from './cashFlowTypes';
+import { describePeriod, getDuration, getSpanFractions } from './period';
+
+const BAR_HEIGHT = 6;
+const TEXT_INSET = 52;
+
+/** Marks the years of `cashFlow` on a track that spans `planYears`. */
+function YearBar({ cashFlow, planYears, tone }) {
+  const { colors } = useAppTheme();
+  const { offset, length } = getSpanFractions(cashFlow, planYears);
+
+  return (
+    <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+      <View
+        style={[
+          styles.bar,
+          { left: `${offset * 100}%`, width: `${length * 100}%` },
+          { backgroundColor: colors[TONES[tone].color] },
+        ]}
+      />
+    </View>
+  );
+}
+
+/** `planYears` is the plan's `{ startYear, endYear }`. The row has the color of its holder. */
+export function CashFlowRow({ cashFlow, planYears }) {
+  const { t } = useTranslation('cashFlows');
+  const navigation = useNavigation();
+  const { people, currentPerson, describeHolder } = useHolders();
+  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(cashFlow.id));
+  const { holderId, ownerId } = cashFlow;
+  const isInPlan = isHolderInPlan(cashFlow, people);
+  const isOwn = ownerId === currentPerson.ownerId;
+  const author = isOwn ? currentPerson : people.find((person) => person.ownerId === ownerId);
+  const tone = people.find(({ id }) => id === holderId)?.role ?? (isInPlan ? 'primary' : 'neutral');
+  const amount = formatCurrency(cashFlow.annualAmount);
+  const holderCaption = isInPlan && holderId !== author?.id && describeHolder(holderId);
+
+  return (
+    <View>
+      <ListRow
+        icon={CASH_FLOW_TYPE_ICONS[cashFlow.type]}
+        tone={tone}
+        title={cashFlow.name}
+        amount={getDuration(cashFlow) === 'once' ? amount : t('common:period.perYear', { amount })}
+        onPress={() => navigation.navigate('CashFlowEditor', { cashFlowId: cashFlow.id })}
+      >
+        <RowTags captions={[describePeriod(cashFlow), holderCaption]} />
+        <RowTags>
+          {author && !isOwn && (
+            <StatusBadge
+              icon="lock-outline"
+              tone={author.role}
+              label={t('list.addedBy', { name: author.displayLabel })}
+            />
+          )}
+          {!isInPlan && (
+            <StatusBadge icon="alert-outline" tone="yellow" label={describeHolder(holderId)} />
+          )}
+          {isPending && <PendingBadge />}
+        </RowTags>
+      </ListRow>
+      {isInPlan && <YearBar cashFlow={cashFlow} planYears={planYears} tone={tone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: BAR_HEIGHT,
+    marginLeft: TEXT_INSET,
+    marginBottom: spacing.md,
+    borderRadius: radii.full,
+  },
+  bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: radii.full },
+});

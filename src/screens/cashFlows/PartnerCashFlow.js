@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCurrency, formatPercent } from '../../utils/format';
+import { ReadOnlyRecord } from '../accounts/ReadOnlyRecord';
+import { useHolders } from '../accounts/useHolders';
+import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from './cashFlowTypes';
+import { describePeriod, getDuration } from './period';
+
+export function PartnerCashFlow({ cashFlow, partner, onBack }) {
+  const { t } = useTranslation('cashFlows');
+  const { people, describeHolder } = useHolders();
+  const createRow = (field, value) => ({ label: t(`fields.${field}`), value });
+
+  return (
+    <ReadOnlyRecord
+      record={cashFlow}
+      owner={partner}
+      icon={CASH_FLOW_TYPE_ICONS[cashFlow.type]}
+      metric={{
+        label: t(getDuration(cashFlow) === 'once' ? 'fields.onceAmount' : 'fields.annualAmount'),
+        value: formatCurrency(cashFlow.annualAmount),
+      }}
+      rows={[
+        createRow('type', t(`type.${cashFlow.type}`)),
+        { label: t('accounts:holder.heldAs'), value: describeHolder(cashFlow.holderId) },
+        createRow('when', describePeriod(cashFlow)),
+        createRow(
+          'isInflationAdjusted',
+          t(cashFlow.isInflationAdjusted ? 'detail.yes' : 'detail.no'),
+        ),
+        hasSurvivorShare(cashFlow, people) &&
+          createRow('survivorPct', formatPercent(cashFlow.survivorPct)),
+      ]}
+      onBack={onBack}
+    />
+  );
+}

@@ -43,8 +43,6 @@ function commitRecord(firestore, { householdId, collectionName, recordId, resolv
 }
 
 export function createPlanService(firestore) {
-  let isNetworkEnabled = true;
-
   return {
     subscribeToHousehold: (uid, observer) => subscribeToHousehold(firestore, uid, observer),
     subscribeToRecords: (membership, observer) =>
@@ -65,13 +63,11 @@ export function createPlanService(firestore) {
     },
 
     /**
-     * The SDK cannot observe a phone's connection, and would otherwise reconnect its listeners only
-     * after a backoff of up to a minute.
+     * Reopens the listeners' connection now. The SDK cannot observe a phone's network state, and
+     * would otherwise reconnect only after a backoff of up to a minute.
      */
-    async setNetworkEnabled(isEnabled) {
-      if (isEnabled === isNetworkEnabled) return;
-      isNetworkEnabled = isEnabled;
-      await (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore));
+    async resetConnection() {
+      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
     },
   };
 }

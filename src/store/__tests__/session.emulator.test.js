@@ -1,3 +1,5 @@
+import { disableNetwork } from 'firebase/firestore';
+
 import * as api from '..';
 import {
   addAccount,
@@ -50,9 +52,9 @@ test('an empty SDK cache neither replaces the stored plan nor asks for onboardin
   const device = await createOwner({ timing: { listenerTimeoutMs: 500 } });
   await device.flushStorage();
   device.kill();
-  await device.services.plan.setNetworkEnabled(false);
+  await disableNetwork(device.services.clients.firestore);
 
-  device.restart(({ plan }) => ({ plan: { ...plan, setNetworkEnabled: () => {} } }));
+  device.restart(({ plan }) => ({ plan: { ...plan, resetConnection: () => {} } }));
   const statuses = recordValues(device, api.selectAppStatus);
   await device.waitUntil((state) => api.selectSyncStatus(state).isOffline);
 

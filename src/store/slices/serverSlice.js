@@ -44,6 +44,7 @@ export const serverSlice = createSlice({
       .addCase(planReceived, (state, { payload }) => {
         state.isLoaded = true;
         state.plan = copyWithStructuralSharing(original(state).plan, payload.plan);
+        if (!payload.plan) state.privateSnapshots = {};
         state.listenerStatus = 'live';
         state.lastSyncedAt = payload.now;
       })
@@ -59,8 +60,8 @@ export const serverSlice = createSlice({
         state.listenerStatus = 'unreachable';
       })
       .addCase(connectionChanged, (state, { payload: { isConnected, now } }) => {
-        if (isConnected || state.listenerStatus !== 'live') return;
-        state.lastSyncedAt = now;
+        if (isConnected) return;
+        if (state.listenerStatus === 'live') state.lastSyncedAt = now;
         state.listenerStatus = 'connecting';
       }),
 });

@@ -43,7 +43,12 @@ function listenToPlan(context) {
   let resubscribeTimer = null;
 
   function startTimeout() {
-    timeoutTimer ??= setTimeout(() => dispatch(serverTimedOut()), timing.listenerTimeoutMs);
+    timeoutTimer ??= setTimeout(handleTimeout, timing.listenerTimeoutMs);
+  }
+
+  function handleTimeout() {
+    dispatch(serverTimedOut());
+    services.plan.resetConnection();
   }
 
   function publishPlan(plan) {
@@ -136,12 +141,13 @@ function listenToPlan(context) {
     unsubscribe();
     clearTimeout(timeoutTimer);
   });
+  services.plan.resetConnection();
   subscribe();
 }
 
 // Listeners are off while the user is being deleted, so that the screen does not empty out first.
-function selectSubscriptionKey({ session, server }) {
-  return session.isDeletingUser ? null : server.resubscribeCount;
+function selectSubscriptionKey({ environment, session, server }) {
+  return environment.isConnected && !session.isDeletingUser ? server.resubscribeCount : null;
 }
 
 /** Keeps `state.server` equal to the user's plan on the server, across joins and separations. */

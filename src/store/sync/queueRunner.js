@@ -102,7 +102,9 @@ function selectSendKey({ queue, session, server, environment }) {
     environment.isConnected &&
     session.isAuthenticated &&
     !session.isDeletingUser &&
-    server.isLoaded;
+    server.isLoaded &&
+    // The listeners' first snapshot brings the membership and the person ids up to date.
+    server.listenerStatus !== 'connecting';
   return canSend ? `${entry.id}/${queue.retryCount}` : null;
 }
 

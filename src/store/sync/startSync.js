@@ -46,7 +46,6 @@ function subscribeToAuth({ store, dispatch, services }) {
 
 function subscribeToNetwork({ dispatch, services }) {
   return services.network.subscribe((isConnected) => {
-    services.plan.setNetworkEnabled(isConnected);
     dispatch(connectionChanged({ isConnected, now: services.clock.getNow() }));
   });
 }

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { collection, getDocsFromServer, limit, query, where } from 'firebase/firestore';
 
 import { createEmulatorBackend } from '../../../../dev/emulatorBackend';
-import { createMemoryServices, createMemoryStorage } from '../../../../dev/memoryServices';
+import { createMemoryServices } from '../../../../dev/memoryServices';
 import * as api from '../..';
 import { waitForState } from '../../sync/watchState';
 
@@ -18,8 +18,8 @@ const openDevices = new Set();
  * Starts a device. `wrapServices(services)` returns services to replace, to inject a fault; it is
  * also the argument of `restart`, which keeps the storage and the sign-in.
  */
-export function createDevice({ wrapServices, timing, ports, ...memoryOptions } = {}) {
-  const backend = createEmulatorBackend({ ports });
+export function createDevice({ wrapServices, timing, ...memoryOptions } = {}) {
+  const backend = createEmulatorBackend();
   const services = { ...createMemoryServices(memoryOptions), ...backend };
   let stop = null;
 
@@ -35,11 +35,11 @@ export function createDevice({ wrapServices, timing, ports, ...memoryOptions } =
       await new Promise((resolve) => setTimeout(resolve));
     },
     kill: () => stop?.(),
-    restart(wrap) {
+    restart(wrap, timingOverrides = timing) {
       device.kill();
       const app = api.createAppStore(
         { ...services, ...wrap?.(services) },
-        { timing: { ...TIMING, ...timing } },
+        { timing: { ...TIMING, ...timingOverrides } },
       );
       device.store = app.store;
       device.persistor = app.persistor;
@@ -109,8 +109,8 @@ export async function createOwner({ name, partnerName, ...options } = {}) {
 }
 
 /** Signs the user of `device` in on another device. */
-export async function createSecondDevice({ credentials }, options) {
-  const device = Object.assign(createDevice({ storage: createMemoryStorage(), ...options }), {
+export async function createSecondDevice({ credentials }) {
+  const device = Object.assign(createDevice(), {
     credentials,
   });
   await device.waitForStatus('signedOut');

@@ -1,0 +1,106 @@
+import * as api from '..';
+import { partnerLeft } from '../slices/events';
+import { calculateBackoffMs } from '../sync/queueRunner';
+import { getIds, openOfflineStore, USER_PREFIX } from './support/offlineStore';
+
+async function listWrittenNames(app, action) {
+  const setItem = jest.spyOn(app.services.storage, 'setItem');
+  app.dispatch(action);
+  await app.flushStorage();
+  return setItem.mock.calls
+    .map(([key]) => key)
+    .filter((key) => key.startsWith(USER_PREFIX))
+    .map((key) => key.slice(USER_PREFIX.length));
+}
+
+test('version 1 stored data opens whole', async () => {
+  const { select } = await openOfflineStore();
+
+  expect(select(api.selectAppStatus)).toBe('ready');
+  expect(select(api.selectThemeMode)).toBe('dark');
+  expect(getIds(select(api.selectPeople))).toEqual(['danaPerson', 'samPerson']);
+  expect(select(api.selectOwnAccounts)).toMatchObject([
+    { name: 'HSA', balance: 9000 },
+    { name: 'Inheritance' },
+    { name: 'Work 401(k)' },
+  ]);
+  expect(select(api.selectPartnerAccounts).otherAssetsBalance).toBe(30_000);
+  expect(getIds(select(api.selectCashFlows))).toEqual(['pension']);
+  expect(select(api.selectDecisions)).toMatchObject([{ hasPrivateSnapshot: true }]);
+  expect(select(api.selectCurrentInvite).status).toBe('accepted');
+  expect(select(api.selectRetireAges)).toEqual({ danaPerson: 60, samPerson: 58 });
+  expect(select(api.selectRecordsToReview).count).toBe(0);
+  expect(getIds(select(api.selectNotices))).toEqual(['refusedEntry']);
+  expect(select(api.selectSyncStatus)).toEqual({
+    isOffline: true,
+    isBannerVisible: true,
+    pendingCount: 3,
+    lastSyncedAt: 1_799_000_000_000,
+  });
+});
+
+test.each([
+  ['truncated', '{"version":1,"value":{"hou'],
+  ['of another version', '{"version":2,"value":null}'],
+  ['of another shape', '{"version":1,"value":{"household":7}}'],
+])('a stored plan that is %s is dropped and the queue is kept', async (_, text) => {
+  const { select } = await openOfflineStore({ storedTexts: { [`${USER_PREFIX}plan`]: text } });
+
+  expect(select(api.selectAppStatus)).toBe('planError');
+  expect(select(api.selectSyncStatus).pendingCount).toBe(3);
+});
+
+test('an unreadable queue entry is reported and removed, and the others are kept', async () => {
+  const key = `${USER_PREFIX}queue/a`;
+  const app = await openOfflineStore({ storedTexts: { [key]: 'not JSON' } });
+  await app.flushStorage();
+
+  expect(app.select(api.selectSyncStatus).pendingCount).toBe(2);
+  expect(app.select(api.selectNotices)[1]).toMatchObject({
+    type: 'dataRebuilt',
+    lostChangeCount: 1,
+  });
+  expect(app.services.storage.items.has(key)).toBe(false);
+});
+
+test('a slider step stores only the preferences', async () => {
+  const names = await listWrittenNames(
+    await openOfflineStore(),
+    api.setDraftRetireAges({ danaPerson: 61 }),
+  );
+
+  expect(names).toEqual(['preferences']);
+});
+
+test('an edit stores only its own entry', async () => {
+  const names = await listWrittenNames(await openOfflineStore(), api.deleteAccount('dana401k'));
+
+  expect(names).toEqual([expect.stringMatching(/^queue\//)]);
+});
+
+test('the partner preview is not stored', async () => {
+  const names = await listWrittenNames(await openOfflineStore(), api.setPartnerPreview(true));
+
+  expect(names).toEqual([]);
+});
+
+test('a partner who leaves is removed from storage without waiting for the server', async () => {
+  const app = await openOfflineStore();
+
+  app.dispatch(partnerLeft('dana'));
+  await app.flushStorage();
+
+  expect([...app.services.storage.items.values()].join()).not.toMatch(/Sam|Rollover|samRoth|Early/);
+  expect(app.select(api.selectActiveProjection).years.length).toBeGreaterThan(0);
+});
+
+test.each([
+  [1, 250, 500],
+  [3, 1000, 2000],
+  [2000, 15_000, 30_000],
+])('the backoff after %i failures is from %i to %i ms', (failureCount, minMs, maxMs) => {
+  const backoffMs = calculateBackoffMs(failureCount, { minBackoffMs: 500, maxBackoffMs: 30_000 });
+
+  expect(backoffMs).toBeGreaterThanOrEqual(minMs);
+  expect(backoffMs).toBeLessThanOrEqual(maxMs);
+});

@@ -2,9 +2,14 @@ import { solveWithdrawal } from '../projection/solver';
 
 const MAX_EVALUATION_COUNT = 150;
 
+function extrapolate(lower, next) {
+  const slope = (lower.deficit - next.deficit) / (next.amount - lower.amount);
+  return next.amount + next.deficit / slope;
+}
+
 function solve(getNeed, maximum = 1e9) {
   const evaluate = jest.fn((amount) => ({ amount, deficit: getNeed(amount) - amount }));
-  const outcome = solveWithdrawal(evaluate, 0, maximum);
+  const outcome = solveWithdrawal({ evaluate, extrapolate }, 0, maximum);
   return { ...outcome, evaluationCount: evaluate.mock.calls.length };
 }
 

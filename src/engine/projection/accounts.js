@@ -1,5 +1,4 @@
 // The simulation's own mutable copies of the plan's accounts.
-import { getRmdDivisor } from '../lifeTables';
 import { isHolderInPlan } from './timeline';
 
 function createAccount({ type, holder, returnRate, balance = 0, costBasis = 0 }) {
@@ -36,7 +35,9 @@ function copyAccount(record, { holders, timeline, assumptions }) {
     costBasis: record.costBasis ?? record.balance,
   });
   account.annualContribution = record.annualContribution ?? 0;
-  account.contributionEndYear = namedHolder?.person.workEndYear ?? timeline.fullRetirementYear;
+  account.contributionEndYear = namedHolder
+    ? timeline.workEndYears[namedHolder.personIndex]
+    : timeline.fullRetirementYear;
   if (record.type === 'k401') {
     const offeredMatch = (holder.person.salary * (record.matchPct ?? 0)) / 100;
     account.annualMatch = Math.min(offeredMatch, account.annualContribution);
@@ -101,16 +102,16 @@ function addContribution(account, inflationFactor, totals) {
  */
 export function growAccounts(accounts, year, inflationFactor) {
   const totals = { ownContributions: 0, employerMatch: 0, growth: 0 };
+  let totalGrowth = 0;
   for (let index = 0; index < accounts.length; index += 1) {
     const account = accounts[index];
-    if (account.isTraditional) {
-      const { rmdStartYear, income } = account.holder;
-      account.rmd = year >= rmdStartYear ? account.balance / getRmdDivisor(income.age) : 0;
-    }
+    if (account.isTraditional) account.rmd = account.balance / account.holder.rmdDivisor;
     if (year < account.contributionEndYear) addContribution(account, inflationFactor, totals);
-    const growth = account.balance * account.returnRate;
-    account.balance += growth;
-    totals.growth += growth;
+    const { balance } = account;
+    const growth = balance * account.returnRate;
+    account.balance = balance + growth;
+    totalGrowth += growth;
   }
+  totals.growth = totalGrowth;
   return totals;
 }

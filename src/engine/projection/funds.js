@@ -1,49 +1,14 @@
 // A source is the money of one tax and penalty class. Its accounts are drawn pro rata, so a
 // withdrawal is described by the `drawnShare`, from 0 to 1, of each source.
-import { releaseConversions } from './holders';
+import { recordRothWithdrawal, releaseConversions } from './holders';
 
 function createSource() {
   return { balance: 0, drawnShare: 0 };
 }
 
-function addTraditionalAccount(funds, account, year) {
-  const { holder, rmd } = account;
-  const balance = account.balance - rmd;
-  holder.funds.rmd += rmd;
-  funds.rmd += rmd;
-  if (year >= (account.type === 'k401' ? holder.k401PenaltyFreeYear : holder.penaltyFreeYear)) {
-    holder.funds.traditional += balance;
-    account.source = funds.traditional;
-  } else {
-    holder.funds.penalizedTraditional += balance;
-    account.source = funds.penalizedTraditional;
-  }
-  account.source.balance += balance;
-}
-
-/** Splits the Roth balance of a holder under 59½ into basis, recent conversions and earnings. */
-function addRothBalance(funds, holder, year) {
-  const own = holder.funds;
-  releaseConversions(holder, year);
-  if (year >= holder.penaltyFreeYear) {
-    own.roth = own.rothBalance;
-  } else {
-    const converted = holder.recentConversions.reduce((sum, { amount }) => sum + amount, 0);
-    own.roth = Math.min(own.rothBalance, holder.rothBasis);
-    own.recentConversions = Math.min(own.rothBalance - own.roth, converted);
-    own.rothEarnings = own.rothBalance - own.roth - own.recentConversions;
-    funds.recentConversions.balance += own.recentConversions;
-    funds.rothEarnings.balance += own.rothEarnings;
-  }
-  funds.roth.balance += own.roth;
-}
-
-/**
- * Groups the money that is left after growth and RMDs into sources, and sets `holder.funds` to each
- * holder's part of those sources whose tax depends on the holder.
- */
-export function createFunds({ accounts, holders }, year) {
-  const funds = {
+/** Returns the household's empty sources, which `updateFunds` refills each year. */
+export function createFunds() {
+  return {
     other: createSource(),
     taxable: createSource(),
     traditional: createSource(),
@@ -52,77 +17,131 @@ export function createFunds({ accounts, holders }, year) {
     recentConversions: createSource(),
     rothEarnings: createSource(),
     hsa: createSource(),
+    balance: 0,
     rmd: 0,
     unrealizedGains: 0,
+    // Whether the current withdrawal goes past the penalty-free sources, its penalized part, and
+    // the converted share of what it leaves.
+    isPastPenaltyFree: false,
     penalizedAmount: 0,
-    // The share of each convertible account's remainder that moves to a Roth.
     convertedShare: 0,
   };
-  for (let index = 0; index < holders.length; index += 1) {
-    holders[index].funds = {
-      rmd: 0,
-      traditional: 0,
-      penalizedTraditional: 0,
-      rothBalance: 0,
-      roth: 0,
-      recentConversions: 0,
-      rothEarnings: 0,
-    };
+}
+
+function addTraditionalAccount(funds, account, year) {
+  const { holder, rmd } = account;
+  holder.rmd += rmd;
+  if (year >= (account.type === 'k401' ? holder.k401PenaltyFreeYear : holder.penaltyFreeYear)) {
+    holder.traditional += account.balance - rmd;
+    account.source = funds.traditional;
+  } else {
+    holder.penalizedTraditional += account.balance;
+    account.source = funds.penalizedTraditional;
   }
+}
+
+/** Splits the Roth balance of a holder under 59½ into basis, recent conversions and earnings. */
+function addEarlyHolder(funds, holder, year) {
+  const converted = releaseConversions(holder, year);
+  holder.roth = Math.min(holder.rothBalance, holder.rothBasis);
+  holder.recentConversions = Math.min(holder.rothBalance - holder.roth, converted);
+  holder.rothEarnings = holder.rothBalance - holder.roth - holder.recentConversions;
+  funds.penalizedTraditional.balance += holder.penalizedTraditional;
+  funds.recentConversions.balance += holder.recentConversions;
+  funds.rothEarnings.balance += holder.rothEarnings;
+}
+
+function clearFunds(funds, holders) {
+  funds.other.balance = 0;
+  funds.taxable.balance = 0;
+  funds.traditional.balance = 0;
+  funds.roth.balance = 0;
+  funds.penalizedTraditional.balance = 0;
+  funds.recentConversions.balance = 0;
+  funds.rothEarnings.balance = 0;
+  funds.hsa.balance = 0;
+  funds.rmd = 0;
+  funds.unrealizedGains = 0;
+  for (let index = 0; index < holders.length; index += 1) {
+    const holder = holders[index];
+    holder.rmd = 0;
+    holder.traditional = 0;
+    holder.penalizedTraditional = 0;
+    holder.rothBalance = 0;
+    holder.recentConversions = 0;
+    holder.rothEarnings = 0;
+  }
+}
+
+/**
+ * Groups the money that is left after growth and RMDs into sources, and sets each holder's part of
+ * those sources whose tax depends on the holder.
+ */
+export function updateFunds({ funds, accounts, holders }, year) {
+  clearFunds(funds, holders);
+  let totalBalance = 0;
   for (let index = 0; index < accounts.length; index += 1) {
     const account = accounts[index];
     const { type, balance } = account;
+    totalBalance += balance;
     if (account.isTraditional) {
       addTraditionalAccount(funds, account, year);
     } else if (type === 'rothIra') {
-      account.holder.funds.rothBalance += balance;
+      account.holder.rothBalance += balance;
+      account.source = account.holder.rothAccounts;
     } else {
       account.source = funds[type];
       account.source.balance += balance;
-      if (type === 'taxable') funds.unrealizedGains += Math.max(0, balance - account.costBasis);
+      if (type === 'taxable' && balance > account.costBasis)
+        funds.unrealizedGains += balance - account.costBasis;
     }
   }
   for (let index = 0; index < holders.length; index += 1) {
-    addRothBalance(funds, holders[index], year);
+    const holder = holders[index];
+    if (year < holder.penaltyFreeYear) addEarlyHolder(funds, holder, year);
+    else holder.roth = holder.rothBalance;
+    funds.rmd += holder.rmd;
+    funds.traditional.balance += holder.traditional;
+    funds.roth.balance += holder.roth;
   }
-  return funds;
+  funds.balance = totalBalance - funds.rmd;
 }
 
 /** Writes the taxable result of the RMDs and of each source's `drawnShare` to `income`. */
 export function updateWithdrawalIncome(funds, holders, income) {
-  funds.penalizedAmount = 0;
+  const traditionalShare = funds.traditional.drawnShare;
+  let penalizedAmount = 0;
   income.longTermGains = funds.unrealizedGains * funds.taxable.drawnShare;
   for (let index = 0; index < holders.length; index += 1) {
-    const { funds: own, income: ownIncome } = holders[index];
-    let taxableAmount = own.rmd + own.traditional * funds.traditional.drawnShare;
-    if (!ownIncome.isRetirementAge) {
+    const holder = holders[index];
+    let taxableAmount = holder.rmd + holder.traditional * traditionalShare;
+    let ownPenalizedAmount = 0;
+    if (funds.isPastPenaltyFree) {
       const earlyAmount =
-        own.penalizedTraditional * funds.penalizedTraditional.drawnShare +
-        own.rothEarnings * funds.rothEarnings.drawnShare;
+        holder.penalizedTraditional * funds.penalizedTraditional.drawnShare +
+        holder.rothEarnings * funds.rothEarnings.drawnShare;
       taxableAmount += earlyAmount;
-      ownIncome.penalizedWithdrawal =
-        earlyAmount + own.recentConversions * funds.recentConversions.drawnShare;
-      funds.penalizedAmount += ownIncome.penalizedWithdrawal;
+      ownPenalizedAmount =
+        earlyAmount + holder.recentConversions * funds.recentConversions.drawnShare;
+      penalizedAmount += ownPenalizedAmount;
     }
+    const ownIncome = holder.income;
     ownIncome.traditionalWithdrawal = taxableAmount;
+    ownIncome.penalizedWithdrawal = ownPenalizedAmount;
     ownIncome.rothConversion = 0;
   }
+  funds.penalizedAmount = penalizedAmount;
 }
 
-export function getRothWithdrawal(funds, { funds: own }) {
-  return (
-    own.roth * funds.roth.drawnShare +
-    own.recentConversions * funds.recentConversions.drawnShare +
-    own.rothEarnings * funds.rothEarnings.drawnShare
-  );
-}
-
-export function getAvailableBalance(funds) {
-  const penaltyFree =
-    funds.other.balance + funds.taxable.balance + funds.traditional.balance + funds.roth.balance;
-  const penalized =
-    funds.penalizedTraditional.balance +
-    funds.recentConversions.balance +
-    funds.rothEarnings.balance;
-  return penaltyFree + penalized + funds.hsa.balance;
+/** Takes each holder's part of the three Roth sources from that holder's Roth accounts. */
+export function applyRothWithdrawals(funds, holders) {
+  for (let index = 0; index < holders.length; index += 1) {
+    const holder = holders[index];
+    const amount =
+      holder.roth * funds.roth.drawnShare +
+      holder.recentConversions * funds.recentConversions.drawnShare +
+      holder.rothEarnings * funds.rothEarnings.drawnShare;
+    holder.rothAccounts.drawnShare = amount === 0 ? 0 : Math.min(1, amount / holder.rothBalance);
+    if (amount > 0) recordRothWithdrawal(holder, amount);
+  }
 }

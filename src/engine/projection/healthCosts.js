@@ -1,35 +1,24 @@
 import { countMonthsBefore, MONTHS_PER_YEAR } from '../dates';
 import { calculateMedicarePremium, getDefaultMonthlyPremium } from '../health/premiums';
-import { calculateCoverageSubsidy, createCoverage } from '../health/subsidy';
+import { createCoverage } from '../health/subsidy';
 
 const IRMAA_LOOKBACK_YEAR_COUNT = 2;
 
-function isWorking(holder, year) {
-  return year < holder.person.retirementYear;
-}
-
-export function countRetirees(holders, year) {
-  let count = 0;
-  for (let index = 0; index < holders.length; index += 1) {
-    if (!isWorking(holders[index], year)) count += 1;
-  }
-  return count;
-}
-
 /** Returns the year's marketplace coverage with its `enrollees`, or null when nobody buys any. */
 export function createMarketplaceCoverage(
-  { holders, assumptions },
+  { holders, assumptions, timeline },
   healthRules,
   year,
   inflationFactor,
 ) {
   const { benchmarkPremiumMonthly, hasPartnerHealthCoverage } = assumptions;
-  if (hasPartnerHealthCoverage && countRetirees(holders, year) < holders.length) return null;
+  if (hasPartnerHealthCoverage && year < timeline.fullRetirementYear) return null;
   const enrollees = [];
   for (let index = 0; index < holders.length; index += 1) {
     const holder = holders[index];
+    if (year > holder.medicareStartYear || year < holder.person.retirementYear) continue;
     const monthCount = countMonthsBefore(holder.medicareStartMonth, year);
-    if (monthCount === 0 || isWorking(holder, year)) continue;
+    if (monthCount === 0) continue;
     const monthlyPremium =
       benchmarkPremiumMonthly === null
         ? getDefaultMonthlyPremium(healthRules, holder.income.age)
@@ -41,13 +30,9 @@ export function createMarketplaceCoverage(
   return { premium, periods, enrollees };
 }
 
-/** Returns the subsidy at `magi`. A MAGI under the subsidy's floor is priced as if at the floor. */
-export function calculateProjectedSubsidy(healthRules, coverage, magi) {
-  return calculateCoverageSubsidy(healthRules, coverage, Math.max(magi, healthRules.subsidyFloor));
-}
-
 export function countMedicareMonths(holder, year) {
-  if (isWorking(holder, year)) return 0;
+  if (year < holder.medicareStartYear || year < holder.person.retirementYear) return 0;
+  if (year > holder.medicareStartYear) return MONTHS_PER_YEAR;
   return MONTHS_PER_YEAR - countMonthsBefore(holder.medicareStartMonth, year);
 }
 

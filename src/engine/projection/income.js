@@ -1,3 +1,4 @@
+import { getRmdDivisor } from '../lifeTables';
 import { calculatePayrollTax, calculateTaxes } from '../tax';
 
 const NO_PAY = { wages: 0, payrollTax: 0, wageTax: 0, takeHomePay: 0, unfundedContributions: 0 };
@@ -8,8 +9,10 @@ export function createIncome(holders, year, inflationFactor) {
   for (let index = 0; index < holders.length; index += 1) {
     const holder = holders[index];
     const { person } = holder;
+    const age = year - person.birthYear;
+    if (year >= holder.rmdStartYear) holder.rmdDivisor = getRmdDivisor(age);
     holder.income = {
-      age: year - person.birthYear,
+      age,
       isRetirementAge: year >= holder.penaltyFreeYear,
       wages: year < person.retirementYear ? person.salary * inflationFactor : 0,
       pretaxContribution: 0,

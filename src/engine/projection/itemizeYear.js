@@ -1,6 +1,5 @@
 import { getApplicablePct, getPovertyLinePct, getSubsidyStatus } from '../health/subsidy';
 import { calculateMedicarePremium } from '../health/premiums';
-import { getRmdDivisor } from '../lifeTables';
 import { itemizeTaxes } from '../tax';
 import { getTargetBracketTop } from '../tax/bracketRoom';
 import { getCashFlowAmount } from './cashFlows';
@@ -33,14 +32,17 @@ function itemizeSources(funds) {
 
 function itemizeRmds({ holders }) {
   return holders
-    .filter(({ funds }) => funds.rmd > 0)
-    .map(({ person, income: { age }, funds: { rmd } }) => {
-      const divisor = getRmdDivisor(age);
-      return { personId: person.id, age, divisor, openingBalance: rmd * divisor, amount: rmd };
-    });
+    .filter(({ rmd }) => rmd > 0)
+    .map(({ person, income, rmd, rmdDivisor }) => ({
+      personId: person.id,
+      age: income.age,
+      divisor: rmdDivisor,
+      openingBalance: rmd * rmdDivisor,
+      amount: rmd,
+    }));
 }
 
-function itemizeMarketplace({ coverage, rules: { health } }, { magi, subsidy, marketplaceCost }) {
+function itemizeMarketplace({ coverage, rules: { health } }, { magi, marketplaceCost }) {
   if (coverage === null) return null;
   const pricedMagi = Math.max(magi, health.subsidyFloor);
   const isSubsidized = getSubsidyStatus(health, pricedMagi) === 'eligible';
@@ -50,7 +52,7 @@ function itemizeMarketplace({ coverage, rules: { health } }, { magi, subsidy, ma
       amount: enrollee.monthCount * enrollee.monthlyPremium,
     })),
     premium: coverage.premium,
-    subsidy,
+    subsidy: coverage.premium - marketplaceCost,
     cost: marketplaceCost,
     magi,
     pricedMagi,
@@ -142,7 +144,7 @@ export function itemizeYear(plan, year) {
   const openingBalances = summarizeAccounts(simulation.accounts).balances;
   const context = openYear(simulation, year);
   const outcome = findWithdrawal(context);
-  const { funds, income, rules, fillRooms } = context;
+  const { funds, income, rules } = context;
   return {
     row: closeYear(simulation, context, outcome),
     openingBalances,
@@ -157,7 +159,7 @@ export function itemizeYear(plan, year) {
     penalty: { base: funds.penalizedAmount, rate: EARLY_WITHDRAWAL_PENALTY_RATE },
     sources: itemizeSources(funds),
     rmds: itemizeRmds(context),
-    bracketFill: fillRooms && itemizeRooms(fillRooms, context),
+    bracketFill: context.isFilling ? itemizeRooms(context.openingRooms, context) : null,
     conversion: itemizeConversion(context, outcome),
     marketplace: itemizeMarketplace(context, outcome),
     medicare: itemizeMedicare(simulation, context),

@@ -1,29 +1,25 @@
 // Applies a year's solved withdrawal to the accounts, and reports the year as a row.
-import { getRothWithdrawal } from './funds';
-import { recordRothWithdrawal } from './holders';
+import { applyRothWithdrawals } from './funds';
 import { DEFICIT_TOLERANCE } from './solver';
 
 function createAmountsByType() {
   return { k401: 0, tradIra: 0, rothIra: 0, taxable: 0, hsa: 0, other: 0 };
 }
 
-function getDrawnShare(account, funds) {
-  if (account.type !== 'rothIra') return account.source.drawnShare;
-  const { holder } = account;
-  return Math.min(1, getRothWithdrawal(funds, holder) / holder.funds.rothBalance);
-}
-
-function applyWithdrawals(accounts, funds) {
+function applyWithdrawals(accounts) {
   const withdrawals = createAmountsByType();
   for (let index = 0; index < accounts.length; index += 1) {
     const account = accounts[index];
-    if (account.balance === 0) continue;
-    const drawnShare = getDrawnShare(account, funds);
-    if (drawnShare === 0 && account.rmd === 0) continue;
-    const balance = (account.balance - account.rmd) * (1 - drawnShare);
-    withdrawals[account.type] += account.balance - balance;
-    account.balance = balance;
-    account.costBasis *= 1 - drawnShare;
+    const {
+      rmd,
+      source: { drawnShare },
+    } = account;
+    if (drawnShare === 0 && rmd === 0) continue;
+    const { balance } = account;
+    const remainder = (balance - rmd) * (1 - drawnShare);
+    withdrawals[account.type] += balance - remainder;
+    account.balance = remainder;
+    if (!account.isTraditional) account.costBasis *= 1 - drawnShare;
   }
   return withdrawals;
 }
@@ -35,8 +31,8 @@ function applyConversions(accounts, { funds, holders, year }) {
     account.balance -= amount;
     account.conversionTarget.balance += amount;
   }
-  for (const { income, recentConversions } of holders) {
-    recentConversions.push({ year, amount: income.rothConversion });
+  for (const { income, conversions } of holders) {
+    conversions.push({ year, amount: income.rothConversion });
   }
 }
 
@@ -46,21 +42,20 @@ export function summarizeAccounts(accounts) {
   let netWorth = 0;
   let unrealizedGains = 0;
   for (let index = 0; index < accounts.length; index += 1) {
-    const { type, balance, costBasis } = accounts[index];
+    const account = accounts[index];
+    const { type, balance } = account;
     if (balance === 0) continue;
     balances[type] += balance;
     netWorth += balance;
-    if (type === 'taxable') unrealizedGains += Math.max(0, balance - costBasis);
+    if (type === 'taxable') unrealizedGains += Math.max(0, balance - account.costBasis);
   }
   return { balances, netWorth, unrealizedGains };
 }
 
 function applyOutcome({ accounts, surplusAccount }, context, reinvested) {
   const { funds, holders } = context;
-  const withdrawals = applyWithdrawals(accounts, funds);
-  if (withdrawals.rothIra > 0) {
-    for (const holder of holders) recordRothWithdrawal(holder, getRothWithdrawal(funds, holder));
-  }
+  applyRothWithdrawals(funds, holders);
+  const withdrawals = applyWithdrawals(accounts);
   if (funds.convertedShare > 0) applyConversions(accounts, context);
   surplusAccount.balance += reinvested;
   surplusAccount.costBasis += reinvested;
@@ -74,6 +69,7 @@ export function closeYear(simulation, context, outcome) {
   const reinvested = deficit < -DEFICIT_TOLERANCE ? -deficit : 0;
   const withdrawals = applyOutcome(simulation, context, reinvested);
   const { balances, netWorth, unrealizedGains } = summarizeAccounts(simulation.accounts);
+  const marketplacePremium = context.coverage?.premium ?? 0;
   const openingNetWorth = simulation.netWorth;
   simulation.netWorth = netWorth;
   simulation.taxReturns.push({
@@ -118,8 +114,8 @@ export function closeYear(simulation, context, outcome) {
     need: outcome.need,
     shortfall: deficit > DEFICIT_TOLERANCE ? deficit : 0,
     magi: outcome.magi,
-    marketplacePremium: context.coverage?.premium ?? 0,
-    subsidy: outcome.subsidy,
+    marketplacePremium,
+    subsidy: marketplacePremium - outcome.marketplaceCost,
     medicareCost: context.medicareCost,
     isAboveSubsidyCliff:
       context.coverage !== null && outcome.magi > context.rules.health.subsidyCliff,

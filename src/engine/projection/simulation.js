@@ -3,6 +3,7 @@ import { createBenefitSchedule } from '../socialSecurity/schedule';
 import { createAccounts } from './accounts';
 import { resolveAssumptions } from './assumptions';
 import { createCashFlows } from './cashFlows';
+import { createFunds } from './funds';
 import { createHolder, inheritRothHistory } from './holders';
 import { closeYear, summarizeAccounts } from './settlement';
 import { createTimeline } from './timeline';
@@ -29,6 +30,7 @@ export function createSimulation(plan) {
     holders,
     accounts,
     surplusAccount,
+    funds: createFunds(),
     netWorth: summarizeAccounts(accounts).netWorth,
     cashFlows: createCashFlows(plan.cashFlows ?? [], timeline),
     benefits: createBenefitSchedule({
@@ -38,7 +40,7 @@ export function createSimulation(plan) {
       endYear: endYear + SIGNAL_EXTRA_YEAR_COUNT,
     }),
     benefitCut: plan.socialSecurityCut ?? null,
-    getRules: getRulesReader({ ...assumptions, householdSize: people.length }),
+    getRules: getRulesReader(assumptions, assumptions.filingStatus, people.length),
     spendingShare: 1,
     // The first year's income before withdrawals, and each closed year's; both set IRMAA.
     openingReturn: null,
@@ -53,11 +55,7 @@ function transferToSurvivor(simulation) {
   for (const account of simulation.accounts) account.holder = survivor;
   simulation.holders = [survivor];
   simulation.spendingShare = assumptions.survivorSpendingPct / 100;
-  simulation.getRules = getRulesReader({
-    ...assumptions,
-    filingStatus: 'single',
-    householdSize: 1,
-  });
+  simulation.getRules = getRulesReader(assumptions, 'single', 1);
 }
 
 /** Projects `year`, which must follow the last projected one, and returns its row. */

@@ -20,12 +20,13 @@ function bisect(evaluate, low, high) {
  *
  * `evaluate(amount)` returns `{ amount, deficit }`, where the deficit is the need less the amount.
  * The need rises with the amount and jumps at cliffs, so the deficit can have several roots. Adding
- * the deficit to an amount never passes the smallest one. The secant through two such amounts is
- * accepted only if it hits a root exactly, which shows that no cliff lies in between.
+ * the deficit to an amount never passes the smallest one. `extrapolate(lower, next)` estimates the
+ * root from two such outcomes, assuming linear taxes. The estimate is accepted only if it is exact,
+ * which shows that no tax cliff lies in between.
  *
  * Returns the outcome of the last call of `evaluate`: that of `maximum` if no amount is sufficient.
  */
-export function solveWithdrawal(evaluate, minimum, maximum) {
+export function solveWithdrawal({ evaluate, extrapolate }, minimum, maximum) {
   let lower = evaluate(Math.min(minimum, maximum));
   if (lower.deficit <= DEFICIT_TOLERANCE || lower.amount === maximum) return lower;
 
@@ -34,10 +35,9 @@ export function solveWithdrawal(evaluate, minimum, maximum) {
     const isInsufficient = next.deficit > DEFICIT_TOLERANCE;
     if (isInsufficient ? next.amount === maximum : next.deficit >= -DEFICIT_TOLERANCE) return next;
 
-    const slope = (lower.deficit - next.deficit) / (next.amount - lower.amount);
-    const secantAmount = next.amount + next.deficit / slope;
-    if (slope > 0 && secantAmount < maximum) {
-      const candidate = evaluate(secantAmount);
+    const estimate = extrapolate(lower, next);
+    if (estimate > lower.amount && estimate < maximum) {
+      const candidate = evaluate(estimate);
       if (Math.abs(candidate.deficit) <= DEFICIT_TOLERANCE) return candidate;
     }
     // The need falls only where a withdrawal displaces a conversion or a bracket fill.

@@ -15,15 +15,22 @@ function drawFrom(source, amount) {
   return Math.max(0, amount - source.balance);
 }
 
-function allocateConventional(funds, amount) {
+/** Draws penalized traditional money up to `fillLimit`, the Roth, the remainder, and the HSA. */
+function drawPastPenaltyFree(funds, amount, fillLimit) {
+  if (amount === 0 && !funds.isPastPenaltyFree) return;
+  funds.isPastPenaltyFree = amount > 0;
+  const fill = Math.min(amount, funds.penalizedTraditional.balance, fillLimit);
+  let rest = drawFrom(funds.recentConversions, amount - fill);
+  rest = drawFrom(funds.rothEarnings, rest);
+  rest = drawFrom(funds.penalizedTraditional, fill + rest);
+  drawFrom(funds.hsa, rest);
+}
+
+export function allocateConventional(funds, amount) {
   let rest = drawFrom(funds.other, amount);
   rest = drawFrom(funds.taxable, rest);
   rest = drawFrom(funds.traditional, rest);
-  rest = drawFrom(funds.roth, rest);
-  rest = drawFrom(funds.penalizedTraditional, rest);
-  rest = drawFrom(funds.recentConversions, rest);
-  rest = drawFrom(funds.rothEarnings, rest);
-  drawFrom(funds.hsa, rest);
+  drawPastPenaltyFree(funds, drawFrom(funds.roth, rest), Infinity);
 }
 
 /**
@@ -40,25 +47,28 @@ function getSubsidizedFill({ other, taxable, unrealizedGains }, amount, subsidyR
 }
 
 function allocateBracketFill(funds, amount, { bracketRoom, subsidyRoom }) {
-  const { traditional, penalizedTraditional } = funds;
+  const { traditional } = funds;
   const subsidizedFill = getSubsidizedFill(funds, amount, subsidyRoom);
   const fill = Math.min(amount, traditional.balance, bracketRoom, subsidizedFill);
   let rest = drawFrom(funds.other, amount - fill);
   rest = drawFrom(funds.taxable, rest);
   rest = drawFrom(funds.roth, rest);
   rest = drawFrom(traditional, fill + rest);
-
-  const remainingRoom = Math.max(0, bracketRoom - traditional.balance);
-  const penalizedFill = Math.min(rest, penalizedTraditional.balance, remainingRoom);
-  rest = drawFrom(funds.rothEarnings, rest - penalizedFill);
-  rest = drawFrom(penalizedTraditional, penalizedFill + rest);
-  drawFrom(funds.hsa, rest);
+  drawPastPenaltyFree(funds, rest, Math.max(0, bracketRoom - traditional.balance));
 }
 
 /** Sets each source's `drawnShare` for a withdrawal of `amount` beyond the RMDs. */
-export function allocateWithdrawal({ funds, fillRooms }, amount) {
-  if (fillRooms === null) allocateConventional(funds, amount);
-  else allocateBracketFill(funds, amount, fillRooms);
+export function allocateWithdrawal({ funds, isFilling, openingRooms }, amount) {
+  if (isFilling) allocateBracketFill(funds, amount, openingRooms);
+  else allocateConventional(funds, amount);
+}
+
+/** Returns a withdrawal up to which a capped fill or conversion can absorb the realized gains. */
+export function getSubsidizedMaximum({ other, taxable, unrealizedGains }, { subsidyRoom }) {
+  if (unrealizedGains <= subsidyRoom) {
+    return other.balance + taxable.balance + subsidyRoom - unrealizedGains;
+  }
+  return other.balance + (taxable.balance * subsidyRoom) / unrealizedGains;
 }
 
 function getSubsidyRoom({ assumptions, coverage, rules, income }) {
@@ -82,8 +92,8 @@ export function calculateRooms(context) {
 function getConvertibleBalance(funds, holder, year) {
   if (year >= holder.rmdStartYear) return 0;
   return (
-    holder.funds.traditional * (1 - funds.traditional.drawnShare) +
-    holder.funds.penalizedTraditional * (1 - funds.penalizedTraditional.drawnShare)
+    holder.traditional * (1 - funds.traditional.drawnShare) +
+    holder.penalizedTraditional * (1 - funds.penalizedTraditional.drawnShare)
   );
 }
 

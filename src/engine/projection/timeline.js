@@ -45,25 +45,23 @@ function findFirstDeath(people) {
 }
 
 /**
- * Returns the plan's dates: `people` (see `resolvePerson`, plus `workEndYear`, the first year
- * without wages through retirement or death), `firstDeath` (null for one person), the `endYear`,
- * the `firstRetirementYear`, and `fullRetirementYear`, the first year in which nobody works.
+ * Returns the plan's dates. `people` are as in `resolvePerson`, and `firstDeath` is null for one
+ * person. `workEndYears` has each person's first year without wages, through retirement or death,
+ * and `fullRetirementYear` is the first year in which nobody works.
  */
 export function createTimeline(plan) {
   const { startYear, household } = plan;
-  const resolvedPeople = plan.people.map((person) => resolvePerson(person, plan));
-  const firstDeath = findFirstDeath(resolvedPeople);
-  const people = resolvedPeople.map((person, index) => ({
-    ...person,
-    workEndYear:
-      index === firstDeath?.personIndex
-        ? Math.min(person.retirementYear, firstDeath.year + 1)
-        : person.retirementYear,
-  }));
+  const people = plan.people.map((person) => resolvePerson(person, plan));
+  const firstDeath = findFirstDeath(people);
+  const workEndYears = people.map(({ retirementYear }, index) =>
+    index === firstDeath?.personIndex
+      ? Math.min(retirementYear, firstDeath.year + 1)
+      : retirementYear,
+  );
   const youngest = people.reduce((result, person) =>
     person.birthDate > result.birthDate ? person : result,
   );
-  const retirees = people.filter((person) => person.retirementYear === person.workEndYear);
+  const retirees = people.filter((person, index) => person.retirementYear === workEndYears[index]);
   const planEndAge = household.planEndAge ?? HOUSEHOLD_DEFAULTS.planEndAge;
   return {
     startYear,
@@ -71,8 +69,9 @@ export function createTimeline(plan) {
     people,
     youngest,
     firstDeath,
+    workEndYears,
     firstRetirementYear: Math.min(...retirees.map((person) => person.retirementYear)),
-    fullRetirementYear: Math.max(startYear, ...people.map((person) => person.workEndYear)),
+    fullRetirementYear: Math.max(startYear, ...workEndYears),
   };
 }
 

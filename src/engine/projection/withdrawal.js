@@ -1,14 +1,22 @@
+import { calculateCoverageSubsidy } from '../health/subsidy';
 import { calculateTaxes } from '../tax';
-import { getAvailableBalance, updateWithdrawalIncome } from './funds';
-import { calculateProjectedSubsidy } from './healthCosts';
-import { solveWithdrawal } from './solver';
-import { allocateConversion, allocateWithdrawal } from './strategies';
+import { updateWithdrawalIncome } from './funds';
+import { DEFICIT_TOLERANCE, solveWithdrawal } from './solver';
+import { allocateConversion, allocateWithdrawal, getSubsidizedMaximum } from './strategies';
 
 export const EARLY_WITHDRAWAL_PENALTY_RATE = 0.1;
+const MAX_EXTRAPOLATION_COUNT = 20;
+
+/** A MAGI under the subsidy's floor is priced as if at the floor. */
+function getMarketplaceCost({ coverage, rules: { health } }, magi) {
+  const subsidy = calculateCoverageSubsidy(health, coverage, Math.max(magi, health.subsidyFloor));
+  return Math.max(0, coverage.premium - subsidy);
+}
 
 /** While nobody is retired, pay is assumed to cover the living costs. */
-function getLivingCosts({ spending, hasRetiree, pay }, healthCost) {
-  return hasRetiree ? spending + healthCost : Math.min(spending + healthCost, pay.takeHomePay);
+function getLivingCosts(context, marketplaceCost) {
+  const livingCosts = context.spending + context.medicareCost + marketplaceCost;
+  return context.hasRetiree ? livingCosts : Math.min(livingCosts, context.pay.takeHomePay);
 }
 
 function getUncoveredCosts({ cashFlows, pay }, livingCosts) {
@@ -20,16 +28,15 @@ function getUncoveredCosts({ cashFlows, pay }, livingCosts) {
  * `context.funds` and the withdrawal fields of `context.income`.
  */
 export function evaluateWithdrawal(context, amount) {
-  const { funds, holders, income, rules, coverage } = context;
+  const { funds, holders, income, rules } = context;
   allocateWithdrawal(context, amount);
   updateWithdrawalIncome(funds, holders, income);
   const conversion = context.isConverting ? allocateConversion(context) : null;
 
   const taxes = calculateTaxes(rules.tax, income);
   const magi = taxes.baseIncome + context.ssIncome;
-  const subsidy = coverage === null ? 0 : calculateProjectedSubsidy(rules.health, coverage, magi);
-  const marketplaceCost = coverage === null ? 0 : Math.max(0, coverage.premium - subsidy);
-  const livingCosts = getLivingCosts(context, marketplaceCost + context.medicareCost);
+  const marketplaceCost = context.coverage === null ? 0 : getMarketplaceCost(context, magi);
+  const livingCosts = getLivingCosts(context, marketplaceCost);
   const uncoveredCosts = getUncoveredCosts(context, livingCosts);
   const extraTax = taxes.federalTax + (taxes.stateTax ?? 0) - context.pay.wageTax;
   const penalty = funds.penalizedAmount * EARLY_WITHDRAWAL_PENALTY_RATE;
@@ -44,19 +51,50 @@ export function evaluateWithdrawal(context, amount) {
     penalty,
     taxes,
     magi,
-    subsidy,
     marketplaceCost,
     conversion,
   };
 }
 
+/**
+ * Returns the amount that meets the need if taxes and MAGI stay linear beyond the outcomes `lower`
+ * and `next`. The subsidy falls in small steps, so it is recalculated and not extrapolated.
+ */
+function extrapolateWithdrawal(context, lower, next) {
+  const span = next.amount - lower.amount;
+  const netCashRate =
+    (lower.deficit - next.deficit + next.uncoveredCosts - lower.uncoveredCosts) / span;
+  const magiRate = (next.magi - lower.magi) / span;
+  let extraAmount = next.deficit / netCashRate;
+  if (context.coverage === null || !(netCashRate > 0)) return next.amount + extraAmount;
+
+  for (let count = 0; count < MAX_EXTRAPOLATION_COUNT; count += 1) {
+    const marketplaceCost = getMarketplaceCost(context, next.magi + magiRate * extraAmount);
+    const costs = getUncoveredCosts(context, getLivingCosts(context, marketplaceCost));
+    const previousAmount = extraAmount;
+    extraAmount = (next.deficit + costs - next.uncoveredCosts) / netCashRate;
+    if (Math.abs(extraAmount - previousAmount) < DEFICIT_TOLERANCE) break;
+  }
+  return next.amount + extraAmount;
+}
+
 /** Returns the outcome of the smallest withdrawal that meets the year's need. */
 export function findWithdrawal(context) {
-  const { funds, medicareCost, incomeBesidesPay } = context;
-  const fixedCosts = getUncoveredCosts(context, getLivingCosts(context, medicareCost));
-  return solveWithdrawal(
-    (amount) => evaluateWithdrawal(context, amount),
-    Math.max(0, fixedCosts - incomeBesidesPay - funds.rmd),
-    getAvailableBalance(funds),
-  );
+  const { funds, openingRooms } = context;
+  const problem = {
+    evaluate: (amount) => evaluateWithdrawal(context, amount),
+    extrapolate: (lower, next) => extrapolateWithdrawal(context, lower, next),
+  };
+  const fixedCosts = getUncoveredCosts(context, getLivingCosts(context, 0));
+  const minimum = Math.max(0, fixedCosts - context.incomeBesidesPay - funds.rmd);
+  const maximum = funds.balance;
+
+  // Below a subsidy cap the need can fall, so a step could skip the root and cross the cliff.
+  const subsidizedMaximum = openingRooms ? getSubsidizedMaximum(funds, openingRooms) : Infinity;
+  if (subsidizedMaximum <= minimum || subsidizedMaximum >= maximum) {
+    return solveWithdrawal(problem, minimum, maximum);
+  }
+  const outcome = solveWithdrawal(problem, minimum, subsidizedMaximum);
+  if (outcome.deficit <= DEFICIT_TOLERANCE) return outcome;
+  return solveWithdrawal(problem, subsidizedMaximum, maximum);
 }

@@ -1,17 +1,24 @@
 import { calculateTaxes } from '../tax';
 import { growAccounts } from './accounts';
 import { addCashFlows } from './cashFlows';
-import { createFunds, updateWithdrawalIncome } from './funds';
-import { calculateMedicareCost, countRetirees, createMarketplaceCoverage } from './healthCosts';
+import { updateFunds, updateWithdrawalIncome } from './funds';
+import { calculateMedicareCost, createMarketplaceCoverage } from './healthCosts';
 import { addSocialSecurity, calculatePay, createIncome } from './income';
-import { calculateRooms } from './strategies';
+import { allocateConventional, calculateRooms } from './strategies';
+
+function hasRetiree(holders, year) {
+  for (let index = 0; index < holders.length; index += 1) {
+    if (year >= holders[index].person.retirementYear) return true;
+  }
+  return false;
+}
 
 /**
  * Grows the accounts through `year`, and returns everything about that year that does not depend on
  * the withdrawal. Amounts are in that year's dollars.
  */
 export function openYear(simulation, year) {
-  const { assumptions, holders, timeline, getRules } = simulation;
+  const { assumptions, holders, funds, timeline, getRules } = simulation;
   const rules = getRules(year);
   const inflationFactor = (1 + assumptions.inflationPct / 100) ** (year - timeline.startYear);
 
@@ -25,7 +32,7 @@ export function openYear(simulation, year) {
     simulation.openingReturn = { year, magi, getRules };
   }
 
-  const funds = createFunds(simulation, year);
+  updateFunds(simulation, year);
   const context = {
     year,
     inflationFactor,
@@ -41,15 +48,18 @@ export function openYear(simulation, year) {
     incomeBesidesPay:
       ssIncome + cashFlows.pension + cashFlows.taxableIncome + cashFlows.taxFreeIncome,
     spending: assumptions.annualSpending * simulation.spendingShare * inflationFactor,
-    hasRetiree: countRetirees(holders, year) > 0,
+    hasRetiree: hasRetiree(holders, year),
     coverage: createMarketplaceCoverage(simulation, rules.health, year, inflationFactor),
     medicareCost: calculateMedicareCost(simulation, year),
     isConverting: assumptions.strategy === 'rothLadder' && year >= timeline.firstRetirementYear,
-    fillRooms: null,
+    isFilling: assumptions.strategy === 'bracketFill',
+    // The result of `calculateRooms` with only the RMDs withdrawn, where the strategy needs it.
+    openingRooms: null,
   };
-  if (assumptions.strategy === 'bracketFill') {
+  if (context.isFilling || (context.isConverting && assumptions.keepsSubsidy)) {
+    allocateConventional(funds, 0);
     updateWithdrawalIncome(funds, holders, income);
-    context.fillRooms = calculateRooms(context);
+    context.openingRooms = calculateRooms(context);
   }
   return context;
 }

@@ -19,12 +19,14 @@ function createRulesReader({ stateCode, filingStatus, householdSize, inflationPc
 }
 
 /** Returns a memoized function from a year to that year's `{ tax, health }` rules. */
-export function getRulesReader(household) {
-  const { stateCode, filingStatus, householdSize, inflationPct } = household;
+export function getRulesReader({ stateCode, inflationPct }, filingStatus, householdSize) {
   const key = `${stateCode} ${filingStatus} ${householdSize} ${inflationPct}`;
   if (!readersByHousehold.has(key)) {
     if (readersByHousehold.size >= MAX_CACHED_HOUSEHOLD_COUNT) readersByHousehold.clear();
-    readersByHousehold.set(key, createRulesReader(household));
+    readersByHousehold.set(
+      key,
+      createRulesReader({ stateCode, filingStatus, householdSize, inflationPct }),
+    );
   }
   return readersByHousehold.get(key);
 }

@@ -8,7 +8,8 @@ export function createTestedPeriods({ people, claimants, deaths, startYear }) {
   const periods = createBenefitPeriods(claimants, deaths);
   const result = applyEarningsTest({ people, claimants, periods, startYear });
   return {
-    ...result,
+    claimants: result.claimants,
+    withheldByYear: result.withheldByYear,
     periods:
       result.withheldByYear.size > 0 ? createBenefitPeriods(result.claimants, deaths) : periods,
   };
@@ -36,17 +37,18 @@ export function createBenefitSchedule({ people, firstDeath, startYear, endYear }
   for (let year = startYear; year <= endYear; year += 1) {
     const fromMonth = year * MONTHS_PER_YEAR;
     const withheld = withheldByYear.get(year);
-    const entry = { year, total: 0, people: [] };
+    const benefitsByPerson = [];
+    let total = 0;
     for (let index = 0; index < periods.length; index += 1) {
       const benefits = sumBenefits(periods[index], fromMonth, fromMonth + MONTHS_PER_YEAR);
       if (withheld) {
         benefits.withheld = withheld[index];
         benefits.total -= withheld[index];
       }
-      entry.total += benefits.total;
-      entry.people.push(benefits);
+      total += benefits.total;
+      benefitsByPerson.push(benefits);
     }
-    schedule.push(entry);
+    schedule.push({ year, total, people: benefitsByPerson });
   }
   return schedule;
 }

@@ -19,6 +19,7 @@ export function findBracketIndex(table, amount) {
 
 /** Returns the tax on a non-negative `amount`. */
 export function calculateBracketTax(table, amount) {
+  if (amount === 0) return 0;
   const index = findBracketIndex(table, amount);
   return table.baseTaxes[index] + (amount - table.thresholds[index]) * table.rates[index];
 }

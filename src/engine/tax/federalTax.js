@@ -46,9 +46,15 @@ function calculateRegularTax(figures, ordinaryTaxableIncome, taxableIncome, reco
   const ordinaryTax = applyBrackets(figures.brackets, ordinaryTaxableIncome, recorder);
   if (taxableIncome === ordinaryTaxableIncome) return ordinaryTax;
 
-  const stackedTax =
-    ordinaryTax +
-    applyGainBrackets(figures.gainBrackets, ordinaryTaxableIncome, taxableIncome, recorder);
+  const gainsTax = applyGainBrackets(
+    figures.gainBrackets,
+    ordinaryTaxableIncome,
+    taxableIncome,
+    recorder,
+  );
+  if (gainsTax === 0) return ordinaryTax;
+
+  const stackedTax = ordinaryTax + gainsTax;
   const excessTax = stackedTax - calculateBracketTax(figures.brackets, taxableIncome);
   return excessTax > 0 ? applyCredit(stackedTax, 'gainsTaxCap', excessTax, recorder) : stackedTax;
 }

@@ -4,10 +4,6 @@ import { resolveFigures } from '../indexing';
 import { createBracketTable } from './brackets';
 import { TAXING_STATES } from './states';
 
-// Holds several plans of up to about 100 years each; a slider drag reuses the same keys.
-const MAX_CACHE_SIZE = 1000;
-const rulesCache = new Map();
-
 function resolveJurisdiction(data, options) {
   const figures = resolveFigures(data.figures, options);
   if (figures.bracketRates) {
@@ -19,7 +15,8 @@ function resolveJurisdiction(data, options) {
   return figures;
 }
 
-function buildTaxRules(options) {
+/** Returns the federal and state figures in force in `year`, in that year's dollars. */
+export function createTaxRules(options) {
   const { year, stateCode, filingStatus } = options;
   const taxingState = TAXING_STATES.get(stateCode);
   return {
@@ -30,22 +27,6 @@ function buildTaxRules(options) {
     state: taxingState ? resolveJurisdiction(taxingState.data, options) : null,
     calculateStateTax: taxingState ? taxingState.calculateTax : null,
   };
-}
-
-/**
- * Returns the federal and state figures in force in `year`, in that year's dollars. The result is
- * cached and shared between callers, so it must not be mutated.
- */
-export function createTaxRules(options) {
-  const { year, stateCode, filingStatus, inflationPct } = options;
-  const cacheKey = `${year} ${stateCode} ${filingStatus} ${inflationPct}`;
-  let rules = rulesCache.get(cacheKey);
-  if (!rules) {
-    if (rulesCache.size >= MAX_CACHE_SIZE) rulesCache.clear();
-    rules = buildTaxRules(options);
-    rulesCache.set(cacheKey, rules);
-  }
-  return rules;
 }
 
 function findStateData(stateCode) {

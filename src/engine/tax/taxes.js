@@ -15,7 +15,7 @@ import { createTaxRules } from './taxRules';
  *   ordinaryTaxableIncome, federalTax, stateTax }`. `federalTax` excludes payroll tax and the 10%
  *   early-withdrawal penalty. `stateTax` is null where it is not estimated.
  */
-export function calculateTaxes(rules, income, federalRecorder = null, stateRecorder = null) {
+export function calculateTaxes(rules, income, federalRecorder, stateRecorder) {
   const summary = summarizeIncome(rules, income);
   const taxes = calculateFederalTax(rules.federal, income, summary, federalRecorder);
   const { adjustedGrossIncome } = taxes;

@@ -7,7 +7,7 @@ import { HeaderBannerContext, SnackbarProvider } from '../components/common';
 import { PlanErrorScreen } from '../screens/sync/PlanErrorScreen';
 import { PlanLoadingScreen } from '../screens/sync/PlanLoadingScreen';
 import { SyncBanner } from '../screens/sync/SyncBanner';
-import { selectAppStatus, selectPendingInviteCode } from '../store';
+import { selectAppStatus, selectPendingInviteCode, selectQueuedInviteCode } from '../store';
 import { getRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -27,10 +27,12 @@ const ROUTES_BY_STATUS = {
   ready: [{ name: 'Tabs', component: TabNavigator }, ...getRoutes('editor')],
 };
 
-/** Shows the stack for the app's status, and opens Join while an invitation link is pending. */
+/** Shows the stack for the app's status, and opens Join for an invitation link or an unsent join. */
 export function AppNavigator() {
   const status = useSelector(selectAppStatus);
-  const inviteCode = useSelector(selectPendingInviteCode);
+  const inviteCode = useSelector(
+    (state) => selectPendingInviteCode(state) ?? selectQueuedInviteCode(state),
+  );
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const routes = ROUTES_BY_STATUS[status];

@@ -24,12 +24,12 @@ const ROUTES = [
   ...socialSecurityRoutes,
   ...toolRoutes,
   ...decisionRoutes,
-  ...partnerRoutes,
   ...settingsRoutes,
   ...userDataRoutes,
   ...faqRoutes,
   ...authRoutes,
   ...onboardingRoutes,
+  ...partnerRoutes,
 ];
 
 /**

@@ -27,6 +27,8 @@ export {
   /** The code of the last invitation link opened, until cleared or acceptInvite is dispatched. */
   selectPendingInviteCode,
   selectIsPartnerPreview,
+  /** 'started' or 'ended' from a join or a separation until dismissSharingChange, or else null. */
+  selectSharingChange,
 } from './selectors/sessionSelectors';
 
 export {
@@ -119,6 +121,8 @@ export {
   selectCallState,
   /** `(state, name)`: the id of an unsent call of that callable, for a reopened screen, or null. */
   selectQueuedCallId,
+  /** The code of an unsent acceptInvite call, or null. */
+  selectQueuedInviteCode,
 } from './selectors/syncSelectors';
 
 export {
@@ -137,9 +141,13 @@ export {
   resetDraftRetireAges,
   /** `(recordIds)` */
   markRecordsReviewed,
+  dismissSharingChange,
   /** `(isEnabled)` */
   setPartnerPreview,
 } from './slices/preferencesSlice';
+
+/** `(now)` in epoch milliseconds. Updates what depends on the time, such as an invite's expiry. */
+export { clockRead } from './slices/environmentSlice';
 
 /** Restarts the listeners, for the status 'planError'. */
 export { retryPlanLoad } from './slices/serverSlice';

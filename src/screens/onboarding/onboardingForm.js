@@ -33,17 +33,17 @@ export function createHouseholdSchema(values, today) {
   );
 }
 
+export function addClaimAge(person, today) {
+  return { ...person, ssClaimAge: getUpcomingClaimAge(getCurrentAge(person.birthDate, today)) };
+}
+
 export function createHouseholdInput({ stateCode, annualSpending, partner, ...person }, today) {
-  const addClaimAge = (fields) => ({
-    ...fields,
-    ssClaimAge: getUpcomingClaimAge(getCurrentAge(fields.birthDate, today)),
-  });
   const nameKey = partner ? 'firstScenarioName' : 'firstSoloScenarioName';
 
   return {
     household: { stateCode },
-    person: addClaimAge(person),
-    partner: partner ? addClaimAge(partner) : null,
+    person: addClaimAge(person, today),
+    partner: partner ? addClaimAge(partner, today) : null,
     scenario: { name: i18n.t(`onboarding:household.${nameKey}`), annualSpending },
   };
 }

@@ -9,6 +9,7 @@ import {
   selectNotices,
   selectSyncStatus,
 } from '../../store';
+import { SharingChangeNotice } from '../partner/SharingChangeNotice';
 import { describeNotice } from './describeNotice';
 
 function SyncNotice({ notice, followingCount }) {
@@ -46,7 +47,7 @@ function SyncNotice({ notice, followingCount }) {
   );
 }
 
-/** The offline banner and the oldest sync notice, shown in every screen's header. */
+/** The offline banner and one notice, the oldest sync notice first, shown in every screen's header. */
 export function SyncBanner() {
   const isBannerVisible = useSelector((state) => selectSyncStatus(state).isBannerVisible);
   const pendingCount = useSelector((state) => selectSyncStatus(state).pendingCount);
@@ -56,6 +57,7 @@ export function SyncBanner() {
     <>
       {isBannerVisible && <OfflineBanner pendingCount={pendingCount} />}
       {notices.length > 0 && <SyncNotice notice={notices[0]} followingCount={notices.length - 1} />}
+      {notices.length === 0 && <SharingChangeNotice />}
     </>
   );
 }

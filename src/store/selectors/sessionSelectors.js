@@ -22,3 +22,4 @@ export const selectIsHapticsEnabled = (state) => state.device.isHapticsEnabled;
 export const selectDollarMode = (state) => state.device.dollarMode;
 export const selectPendingInviteCode = (state) => state.device.pendingInviteCode;
 export const selectIsPartnerPreview = (state) => state.preferences.isPartnerPreview;
+export const selectSharingChange = (state) => state.preferences.sharingChange;

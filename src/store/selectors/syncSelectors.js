@@ -62,5 +62,8 @@ export function selectCallState(state, callId) {
   return CALL_STATES[sendStatus];
 }
 
+export const selectQueuedInviteCode = (state) =>
+  selectEntries(state).find((entry) => entry.name === 'acceptInvite')?.payload.inviteId ?? null;
+
 export const selectQueuedCallId = (state, name) =>
   selectEntries(state).find((entry) => entry.name === name)?.id ?? null;

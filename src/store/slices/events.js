@@ -7,6 +7,8 @@ export const userChanged = createAction('userChanged');
 export const userDataRestored = createAction('userDataRestored');
 /** `{ plan, personIdMap, now }`; `plan` is null if the user has no household. */
 export const planReceived = createAction('planReceived');
+/** The user's household gained a second member, or the user joined one. */
+export const sharingStarted = createAction('sharingStarted');
 /** The uid of the user who remains. */
 export const partnerLeft = createAction('partnerLeft');
 /** `{ isConnected, now }` */

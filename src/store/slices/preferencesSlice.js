@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { partnerLeft, userDataRestored } from './events';
+import { partnerLeft, sharingStarted, userDataRestored } from './events';
 
 /** One user's choices on this phone. All but `isPartnerPreview` are stored. */
 export const preferencesSlice = createSlice({
@@ -9,6 +9,7 @@ export const preferencesSlice = createSlice({
     activeScenarioId: null,
     draftRetireAges: {},
     reviewedRecordIds: [],
+    sharingChange: null,
     isPartnerPreview: false,
   },
   reducers: {
@@ -28,6 +29,9 @@ export const preferencesSlice = createSlice({
     markRecordsReviewed(state, { payload }) {
       state.reviewedRecordIds = [...new Set([...state.reviewedRecordIds, ...payload])];
     },
+    dismissSharingChange(state) {
+      state.sharingChange = null;
+    },
     setPartnerPreview(state, { payload }) {
       state.isPartnerPreview = payload;
     },
@@ -35,7 +39,11 @@ export const preferencesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(userDataRestored, (state, { payload }) => ({ ...state, ...payload.preferences }))
+      .addCase(sharingStarted, (state) => {
+        state.sharingChange = 'started';
+      })
       .addCase(partnerLeft, (state) => {
+        state.sharingChange = 'ended';
         state.draftRetireAges = {};
         state.reviewedRecordIds = [];
         state.isPartnerPreview = false;
@@ -48,5 +56,6 @@ export const {
   setDraftRetireAges,
   resetDraftRetireAges,
   markRecordsReviewed,
+  dismissSharingChange,
   setPartnerPreview,
 } = preferencesSlice.actions;

@@ -35,6 +35,7 @@ const ITEM_SCHEMAS = {
     activeScenarioId: z.string().nullable(),
     draftRetireAges: agesSchema,
     reviewedRecordIds: z.array(z.string()),
+    sharingChange: z.enum(['started', 'ended']).nullable().default(null),
   }),
   sync: z.object({ lastSyncedAt: z.number().nullable(), notices: z.array(objectSchema) }),
 };

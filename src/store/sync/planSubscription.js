@@ -4,7 +4,7 @@ import {
   getMembershipKey,
   getPartnerId,
 } from '../plan/membership';
-import { partnerLeft, planReceived, serverTimedOut } from '../slices/events';
+import { partnerLeft, planReceived, serverTimedOut, sharingStarted } from '../slices/events';
 import { privateSnapshotReceived } from '../slices/serverSlice';
 import { bindToSignal, runForEachKey } from './watchState';
 
@@ -14,6 +14,8 @@ function isComplete(records, uid) {
     findCurrentPerson(records.people, uid) !== null && Object.keys(records.scenarios).length > 0
   );
 }
+
+const hasPartner = (plan) => plan?.household.memberIds.length > 1;
 
 /** A decision never changes, so its private snapshot is read once and needs no listener. */
 function createPrivateSnapshotLoader({ store, dispatch, services, uid }) {
@@ -55,6 +57,8 @@ function listenToPlan(context) {
     clearTimeout(timeoutTimer);
     timeoutTimer = null;
     const personIdMap = derivePersonIdMap(getStoredPlan(), plan, uid);
+    const wasAlone = store.getState().server.isLoaded && !hasPartner(getStoredPlan());
+    if (wasAlone && hasPartner(plan)) dispatch(sharingStarted());
     dispatch(planReceived({ plan, personIdMap, now: services.clock.getNow() }));
   }
 

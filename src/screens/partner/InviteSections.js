@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { AppText, Button, Card, ListRow } from '../../components/common';
+import { useServices } from '../../hooks/useServices';
+import { clockRead, createInvite, selectCurrentInvite, selectPartnerPerson } from '../../store';
+import { formatDate } from '../../utils/format';
+import { CallStatus, isCallDelayed } from './CallStatus';
+import { InviteCode } from './InviteCode';
+import { InviteStatusBadge } from './InviteStatusBadge';
+import { ReviewNotice } from './ReviewNotice';
+import { RevokeButton } from './RevokeButton';
+import { SharedAccountsCard } from './SharedAccountsCard';
+import { SharingTerms } from './TopicCard';
+import { useQueuedCall } from './useQueuedCall';
+
+function getDisplayStatus(invite) {
+  if (!invite) return 'none';
+  return invite.status === 'revoked' && invite.acceptedBy ? 'ended' : invite.status;
+}
+
+function PendingInvite({ invite, revokeCall }) {
+  const dispatch = useDispatch();
+  const { clock } = useServices();
+  const { expiresAt } = invite;
+
+  // No document changes when an invite expires, so the store's time has to advance.
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(clockRead(clock.getNow())), expiresAt - clock.getNow());
+    return () => clearTimeout(timer);
+  }, [expiresAt, clock, dispatch]);
+
+  return (
+    <>
+      {!isCallDelayed(revokeCall) && <InviteCode invite={invite} />}
+      <CallStatus call={revokeCall} action="revokeInvite" />
+    </>
+  );
+}
+
+function NewInvite({ status, previousInvite }) {
+  const { t } = useTranslation('partner', { keyPrefix: 'invite' });
+  const dispatch = useDispatch();
+  const call = useQueuedCall('createInvite');
+  const date = previousInvite && formatDate(previousInvite.expiresAt);
+
+  return (
+    <>
+      <AppText color="textSecondary">{t(status, { date })}</AppText>
+      <CallStatus call={call} action="createInvite" />
+      {!isCallDelayed(call) && (
+        <Button
+          icon="email-heart-outline"
+          label={t(previousInvite ? 'createAnother' : 'create')}
+          isBusy={call.isUnsent}
+          onPress={() => dispatch(createInvite())}
+        />
+      )}
+    </>
+  );
+}
+
+/** The Partner screen's body while the household has one member. */
+export function InviteSections() {
+  const { t } = useTranslation('partner');
+  const navigation = useNavigation();
+  const invite = useSelector(selectCurrentInvite);
+  const name = useSelector(selectPartnerPerson)?.displayLabel;
+  const revokeCall = useQueuedCall('revokeInvite');
+  const status = getDisplayStatus(invite);
+  const nameOptions = { name, context: name && 'named' };
+
+  return (
+    <>
+      <Card
+        title={t('invite.title', nameOptions)}
+        headerRight={invite && <InviteStatusBadge status={status} />}
+      >
+        {status === 'pending' ? (
+          <PendingInvite invite={invite} revokeCall={revokeCall} />
+        ) : (
+          <NewInvite status={status} previousInvite={invite} />
+        )}
+      </Card>
+      <ReviewNotice />
+      <SharingTerms title={t('terms.title', nameOptions)} />
+      <SharedAccountsCard title={t('accounts.title', nameOptions)} />
+      <Card padding="rows">
+        <ListRow
+          icon="form-textbox"
+          title={t('enterCode.title')}
+          subtitle={t('enterCode.subtitle')}
+          onPress={() => navigation.navigate('Join')}
+        />
+      </Card>
+      {status === 'pending' && (
+        <RevokeButton inviteId={invite.id} call={revokeCall} keyPrefix="revoke">
+          <AppText color="textSecondary">{t('revoke.message')}</AppText>
+        </RevokeButton>
+      )}
+    </>
+  );
+}

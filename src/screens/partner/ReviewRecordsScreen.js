@@ -1,0 +1,97 @@
+import { Fragment, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { AppText, Card, EmptyState, Screen } from '../../components/common';
+import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
+import {
+  deleteAccount,
+  deleteCashFlow,
+  dismissSharingChange,
+  saveAccount,
+  saveCashFlow,
+  selectPartnerPerson,
+} from '../../store';
+import { formatCurrency } from '../../utils/format';
+import { PartnerAccountsCard } from '../accounts/PartnerAccountsCard';
+import { CASH_FLOW_TYPE_ICONS } from '../cashFlows/cashFlowTypes';
+import { describePeriod, getDuration } from '../cashFlows/period';
+import { ReviewCard } from './ReviewCard';
+import { useReviewGroups } from './useReviewGroups';
+
+function AccountReview({ cause, account }) {
+  const { t } = useTranslation('common');
+  const row = {
+    icon: ACCOUNT_TYPE_ICONS[account.type],
+    subtitle: t(`accountType.${account.type}`),
+    amount: formatCurrency(account.balance),
+  };
+  return (
+    <ReviewCard
+      cause={cause}
+      record={account}
+      row={row}
+      saveRecord={saveAccount}
+      deleteRecord={deleteAccount}
+    />
+  );
+}
+
+function CashFlowReview({ cause, cashFlow }) {
+  const { t } = useTranslation('common');
+  const amount = formatCurrency(cashFlow.annualAmount);
+  const row = {
+    icon: CASH_FLOW_TYPE_ICONS[cashFlow.type],
+    subtitle: describePeriod(cashFlow),
+    amount: getDuration(cashFlow) === 'once' ? amount : t('period.perYear', { amount }),
+  };
+  return (
+    <ReviewCard
+      cause={cause}
+      record={cashFlow}
+      row={row}
+      saveRecord={saveCashFlow}
+      deleteRecord={deleteCashFlow}
+    />
+  );
+}
+
+export function ReviewRecordsScreen({ navigation }) {
+  const { t } = useTranslation('partner');
+  const dispatch = useDispatch();
+  const partner = useSelector(selectPartnerPerson);
+  const groups = useReviewGroups();
+
+  // The header's notice has led here.
+  useEffect(() => {
+    dispatch(dismissSharingChange());
+  }, [dispatch]);
+
+  return (
+    <Screen title={t('review.title')} onBack={navigation.goBack}>
+      {groups.map(({ cause, title, message, accounts, cashFlows }) => (
+        <Fragment key={cause}>
+          <Card title={title}>
+            <AppText color="textSecondary">{message}</AppText>
+          </Card>
+          {accounts.map((account) => (
+            <AccountReview key={account.id} cause={cause} account={account} />
+          ))}
+          {cashFlows.map((cashFlow) => (
+            <CashFlowReview key={cashFlow.id} cause={cause} cashFlow={cashFlow} />
+          ))}
+          {cause === 'joined' && accounts.length > 0 && <PartnerAccountsCard partner={partner} />}
+        </Fragment>
+      ))}
+      {groups.length === 0 && (
+        <EmptyState
+          icon="check-all"
+          tone="green"
+          title={t('review.empty.title')}
+          message={t('review.empty.message')}
+          action={{ label: t('common:actions.done'), onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

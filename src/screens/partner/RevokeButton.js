@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button, ConfirmDialog } from '../../components/common';
+import { revokeInvite } from '../../store';
+import { isCallDelayed } from './CallStatus';
+
+/**
+ * Revokes `inviteId` after a confirmation, whose text is under `keyPrefix` in partner.json and may
+ * use `name`. `call` is `useQueuedCall('revokeInvite')`. Children join the dialog.
+ */
+export function RevokeButton({ inviteId, call, keyPrefix, name, children }) {
+  const { t } = useTranslation('partner', { keyPrefix });
+  const dispatch = useDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (isCallDelayed(call)) return null;
+
+  function confirmRevoke() {
+    setIsConfirming(false);
+    dispatch(revokeInvite({ inviteId }));
+  }
+
+  return (
+    <>
+      <Button
+        variant="destructive"
+        label={t('action')}
+        isBusy={call.isUnsent}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        title={t('title', { name })}
+        confirmLabel={t('confirm')}
+        cancelLabel={t('cancel')}
+        onConfirm={confirmRevoke}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {children}
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Notice } from '../../components/common';
+import { dismissSharingChange, selectPartnerPerson, selectSharingChange } from '../../store';
+import { REVIEW_TAB_PARAMS, useReviewGroups } from './useReviewGroups';
+
+const NOTICE_PROPS = {
+  started: { tone: 'success' },
+  ended: { tone: 'info', icon: 'link-variant-off' },
+};
+
+function ChangeNotice({ change }) {
+  const { t } = useTranslation('partner');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const name = useSelector(selectPartnerPerson)?.displayLabel;
+  const [reviewGroup] = useReviewGroups();
+  const reviewAction = {
+    label: t('review.title'),
+    onPress: () => navigation.navigate('Tabs', REVIEW_TAB_PARAMS, { pop: true }),
+  };
+
+  return (
+    <Notice
+      {...NOTICE_PROPS[change]}
+      title={t(`change.${change}.title`, { name })}
+      message={t(`change.${change}.message`)}
+      action={reviewGroup && reviewAction}
+      onDismiss={() => dispatch(dismissSharingChange())}
+    />
+  );
+}
+
+/** Tells the user, in every header until dismissed, that sharing has started or ended. */
+export function SharingChangeNotice() {
+  const change = useSelector(selectSharingChange);
+  return change && <ChangeNotice change={change} />;
+}

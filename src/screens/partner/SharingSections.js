@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { AppText, Card, DividedList, Hint, ListRow } from '../../components/common';
+import { selectCurrentInvite } from '../../store';
+import { useArticleLink } from '../faq/useArticleLink';
+import { CallStatus } from './CallStatus';
+import { InviteStatusBadge } from './InviteStatusBadge';
+import { ReviewNotice } from './ReviewNotice';
+import { RevokeButton } from './RevokeButton';
+import { SharedAccountsCard } from './SharedAccountsCard';
+import { SharingTerms } from './TopicCard';
+import { useQueuedCall } from './useQueuedCall';
+
+const ICON_BY_CONSEQUENCE = {
+  plans: 'call-split',
+  devices: 'cellphone-remove',
+  accounts: 'lock-outline',
+  seen: 'eye-outline',
+};
+
+function ArticleRow({ articleId }) {
+  const { label, onPress } = useArticleLink(articleId);
+  return <ListRow icon="help-circle-outline" title={label} onPress={onPress} />;
+}
+
+/** The Partner screen's body while the user shares the plan with `partner`. */
+export function SharingSections({ partner }) {
+  const { t } = useTranslation('partner');
+  const invite = useSelector(selectCurrentInvite);
+  const revokeCall = useQueuedCall('revokeInvite');
+  const name = partner.displayLabel;
+
+  return (
+    <>
+      <Card
+        title={t('sharing.title', { name })}
+        headerRight={<InviteStatusBadge status="accepted" />}
+      >
+        <AppText color="textSecondary">{t('sharing.message')}</AppText>
+      </Card>
+      <ReviewNotice />
+      <SharingTerms title={t('terms.sharingTitle')} />
+      <SharedAccountsCard title={t('accounts.sharingTitle', { name })} />
+      <Card padding="rows">
+        <DividedList>
+          <ArticleRow articleId="visibility" />
+          <ArticleRow articleId="endSharing" />
+        </DividedList>
+      </Card>
+      <CallStatus call={revokeCall} action="endSharing" />
+      {invite && (
+        <RevokeButton inviteId={invite.id} call={revokeCall} keyPrefix="end" name={name}>
+          {Object.entries(ICON_BY_CONSEQUENCE).map(([consequence, icon]) => (
+            <Hint key={consequence} icon={icon}>
+              {t(`end.${consequence}`, { name })}
+            </Hint>
+          ))}
+        </RevokeButton>
+      )}
+    </>
+  );
+}

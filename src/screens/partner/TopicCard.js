@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, DividedList, ListRow } from '../../components/common';
+
+const TERM_ICONS = {
+  plan: 'account-multiple-outline',
+  basics: 'card-account-details-outline',
+  accounts: 'lock-outline',
+};
+
+/** One row for each key of `iconByTopic`, with its text from `keyPrefix` in partner.json. */
+export function TopicCard({ title, keyPrefix, iconByTopic, values }) {
+  const { t } = useTranslation('partner', { keyPrefix });
+
+  return (
+    <Card padding="rows" title={title}>
+      <DividedList>
+        {Object.entries(iconByTopic).map(([topic, icon]) => (
+          <ListRow
+            key={topic}
+            icon={icon}
+            title={t(`${topic}.title`, values)}
+            subtitle={t(`${topic}.body`, values)}
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+/** What members of one plan see of each other. */
+export function SharingTerms({ title }) {
+  return <TopicCard title={title} keyPrefix="terms" iconByTopic={TERM_ICONS} />;
+}

@@ -2,14 +2,14 @@ import { solveWithdrawal } from '../projection/solver';
 
 const MAX_EVALUATION_COUNT = 150;
 
-function extrapolate(lower, next) {
+function extrapolate(_, lower, next) {
   const slope = (lower.deficit - next.deficit) / (next.amount - lower.amount);
   return next.amount + next.deficit / slope;
 }
 
 function solve(getNeed, maximum = 1e9) {
-  const evaluate = jest.fn((amount) => ({ amount, deficit: getNeed(amount) - amount }));
-  const outcome = solveWithdrawal({ evaluate, extrapolate }, 0, maximum);
+  const evaluate = jest.fn((_, amount) => ({ amount, deficit: getNeed(amount) - amount }));
+  const outcome = solveWithdrawal({ evaluate, extrapolate }, null, 0, maximum);
   return { ...outcome, evaluationCount: evaluate.mock.calls.length };
 }
 

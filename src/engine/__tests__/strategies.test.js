@@ -191,6 +191,21 @@ describe('bracketFill', () => {
     expect(listDrawnTypes(row)).toEqual(['taxable']);
   });
 
+  test('with keepsSubsidy, gives up the fill when only gains fit under the cliff', () => {
+    const [row] = project({
+      people: [createRetiree('a', 60), createRetiree('b', 60)],
+      accounts: [createAccount('tradIra', 1e6), createAccount('taxable', 1e6, { costBasis: 1e5 })],
+      household: { benchmarkPremiumMonthly: 1000 },
+      annualSpending: 87000,
+      keepsSubsidy: true,
+    });
+
+    expect(row).toMatchObject({
+      isAboveSubsidyCliff: false,
+      totalWithdrawal: closeToDollars(87000 + 0.1022 * (COUPLE_SUBSIDY_CLIFF - 1)),
+    });
+  });
+
   test('with keepsSubsidy, leaves room under the cliff for the gains that follow', () => {
     const [row] = project({
       people: [createRetiree('a', 60), createRetiree('b', 60)],

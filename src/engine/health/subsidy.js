@@ -2,7 +2,7 @@
 import health from '../data/health.json';
 import { MONTHS_PER_YEAR } from '../dates';
 
-const { bands } = health.subsidy;
+const { bands, maximumIncomePct } = health.subsidy;
 const FLOAT_TOLERANCE = 1e-9;
 
 export function getSubsidyStatus(rules, magi) {
@@ -15,21 +15,34 @@ export function getPovertyLinePct(rules, magi) {
   return Math.floor((100 * magi) / rules.povertyLine + FLOAT_TOLERANCE);
 }
 
-/** Returns the percentage of an eligible `magi` that the household pays toward the benchmark. */
-export function getApplicablePct(rules, magi) {
-  const povertyLinePct = getPovertyLinePct(rules, magi);
-  let index = bands.length - 1;
-  while (povertyLinePct < bands[index].fromPct) index -= 1;
-  const { fromPct, toPct, initialPct, finalPct } = bands[index];
+function interpolateApplicablePct(povertyLinePct) {
+  const { fromPct, toPct, initialPct, finalPct } = bands
+    .filter((band) => band.fromPct <= povertyLinePct)
+    .pop();
   const bandFraction = (povertyLinePct - fromPct) / (toPct - fromPct);
   const applicablePct = initialPct + (finalPct - initialPct) * bandFraction;
   return Math.round(applicablePct * 100 + FLOAT_TOLERANCE) / 100;
 }
 
+// Indexed by the whole percentage of the poverty line, like Table 2 of the form's instructions.
+const APPLICABLE_PCTS = Array.from({ length: maximumIncomePct + 1 }, (_, povertyLinePct) =>
+  interpolateApplicablePct(povertyLinePct),
+);
+
+/** Returns the percentage of an eligible `magi` that the household pays toward the benchmark. */
+export function getApplicablePct(rules, magi) {
+  return APPLICABLE_PCTS[getPovertyLinePct(rules, magi)];
+}
+
+/** Returns the yearly amount that the household pays; Infinity unless `magi` is eligible. */
+function getExpectedContribution(rules, magi) {
+  if (getSubsidyStatus(rules, magi) !== 'eligible') return Infinity;
+  return (magi * getApplicablePct(rules, magi)) / 100;
+}
+
 /** Returns the subsidy for twelve months at `benchmarkAnnual`; 0 unless `magi` is eligible. */
 export function calculateSubsidy(rules, { magi, benchmarkAnnual }) {
-  if (getSubsidyStatus(rules, magi) !== 'eligible') return 0;
-  return Math.max(0, benchmarkAnnual - (magi * getApplicablePct(rules, magi)) / 100);
+  return Math.max(0, benchmarkAnnual - getExpectedContribution(rules, magi));
 }
 
 /**
@@ -59,11 +72,12 @@ export function createCoverage(enrollees) {
 }
 
 /** Returns the year's subsidy for `coverage`. The credit is monthly, so periods are prorated. */
-export function calculateCoverageSubsidy(rules, coverage, magi) {
+export function calculateCoverageSubsidy(rules, { periods }, magi) {
+  const contribution = getExpectedContribution(rules, magi);
   let subsidy = 0;
-  for (let index = 0; index < coverage.periods.length; index += 1) {
-    const { yearFraction, benchmarkAnnual } = coverage.periods[index];
-    subsidy += yearFraction * calculateSubsidy(rules, { magi, benchmarkAnnual });
+  for (let index = 0; index < periods.length; index += 1) {
+    const { yearFraction, benchmarkAnnual } = periods[index];
+    if (benchmarkAnnual > contribution) subsidy += yearFraction * (benchmarkAnnual - contribution);
   }
   return subsidy;
 }

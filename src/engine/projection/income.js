@@ -1,9 +1,13 @@
 import { getRmdDivisor } from '../lifeTables';
 import { calculatePayrollTax, calculateTaxes } from '../tax';
+import { createWageIncome } from '../tax/income';
 
 const NO_PAY = { wages: 0, payrollTax: 0, wageTax: 0, takeHomePay: 0, unfundedContributions: 0 };
 
-/** Returns the year's input to `calculateTaxes` with wages only, and links each holder to it. */
+/**
+ * Returns the year's input to `calculateTaxes` with wages only, and sets each holder's `income` and
+ * `rmdDivisor` for that year.
+ */
 export function createIncome(holders, year, inflationFactor) {
   const people = [];
   for (let index = 0; index < holders.length; index += 1) {
@@ -11,20 +15,8 @@ export function createIncome(holders, year, inflationFactor) {
     const { person } = holder;
     const age = year - person.birthYear;
     if (year >= holder.rmdStartYear) holder.rmdDivisor = getRmdDivisor(age);
-    holder.income = {
-      age,
-      isRetirementAge: year >= holder.penaltyFreeYear,
-      wages: year < person.retirementYear ? person.salary * inflationFactor : 0,
-      pretaxContribution: 0,
-      iraContribution: 0,
-      hsaContribution: 0,
-      traditionalWithdrawal: 0,
-      rothConversion: 0,
-      pension: 0,
-      otherIncome: 0,
-      socialSecurity: 0,
-      penalizedWithdrawal: 0,
-    };
+    const wages = year < person.retirementYear ? person.salary * inflationFactor : 0;
+    holder.income = createWageIncome(age, year >= holder.penaltyFreeYear, wages);
     people.push(holder.income);
   }
   return { people, longTermGains: 0, interest: 0 };

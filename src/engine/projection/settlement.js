@@ -52,31 +52,36 @@ export function summarizeAccounts(accounts) {
   return { balances, netWorth, unrealizedGains };
 }
 
-function applyOutcome({ accounts, surplusAccount }, context, reinvested) {
-  const { funds, holders } = context;
+function getSurplus({ deficit }) {
+  return deficit < -DEFICIT_TOLERANCE ? -deficit : 0;
+}
+
+/** Applies `outcome` to the accounts, and returns the withdrawals by account type. */
+function settleYear(simulation, context, outcome) {
+  const { accounts, surplusAccount, funds, holders, getRules } = simulation;
   applyRothWithdrawals(funds, holders);
   const withdrawals = applyWithdrawals(accounts);
   if (funds.convertedShare > 0) applyConversions(accounts, context);
-  surplusAccount.balance += reinvested;
-  surplusAccount.costBasis += reinvested;
+  const surplus = getSurplus(outcome);
+  surplusAccount.balance += surplus;
+  surplusAccount.costBasis += surplus;
+  simulation.taxReturns.push({
+    year: context.year,
+    magi: outcome.taxes.adjustedGrossIncome,
+    getRules,
+  });
   return withdrawals;
 }
 
-/** Ends the year that `context` opened. docs/calculations.md describes the fields of the row. */
+/** Settles the year and returns its row, whose fields docs/calculations.md describes. */
 export function closeYear(simulation, context, outcome) {
   const { year, funds, pay, deposits, cashFlows } = context;
-  const { deficit, taxes } = outcome;
-  const reinvested = deficit < -DEFICIT_TOLERANCE ? -deficit : 0;
-  const withdrawals = applyOutcome(simulation, context, reinvested);
+  const { taxes } = outcome;
+  const withdrawals = settleYear(simulation, context, outcome);
   const { balances, netWorth, unrealizedGains } = summarizeAccounts(simulation.accounts);
   const marketplacePremium = context.coverage?.premium ?? 0;
   const openingNetWorth = simulation.netWorth;
   simulation.netWorth = netWorth;
-  simulation.taxReturns.push({
-    year,
-    magi: taxes.adjustedGrossIncome,
-    getRules: simulation.getRules,
-  });
 
   return {
     year,
@@ -91,7 +96,7 @@ export function closeYear(simulation, context, outcome) {
     totalWithdrawal: funds.rmd + outcome.amount,
     rmd: funds.rmd,
     rothConversion: outcome.conversion?.amount ?? 0,
-    reinvested,
+    reinvested: getSurplus(outcome),
     balances,
     netWorth,
     unrealizedGains,
@@ -112,7 +117,7 @@ export function closeYear(simulation, context, outcome) {
     extraTax: outcome.extraTax,
     penalty: outcome.penalty,
     need: outcome.need,
-    shortfall: deficit > DEFICIT_TOLERANCE ? deficit : 0,
+    shortfall: outcome.deficit > DEFICIT_TOLERANCE ? outcome.deficit : 0,
     magi: outcome.magi,
     marketplacePremium,
     subsidy: marketplacePremium - outcome.marketplaceCost,

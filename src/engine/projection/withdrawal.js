@@ -19,8 +19,8 @@ function getLivingCosts(context, marketplaceCost) {
   return context.hasRetiree ? livingCosts : Math.min(livingCosts, context.pay.takeHomePay);
 }
 
-function getUncoveredCosts({ cashFlows, pay }, livingCosts) {
-  return Math.max(0, livingCosts + cashFlows.expense - pay.takeHomePay);
+function getUncoveredCosts(context, livingCosts) {
+  return livingCosts > context.payAfterExpenses ? livingCosts - context.payAfterExpenses : 0;
 }
 
 /**
@@ -78,13 +78,11 @@ function extrapolateWithdrawal(context, lower, next) {
   return next.amount + extraAmount;
 }
 
+const PROBLEM = { evaluate: evaluateWithdrawal, extrapolate: extrapolateWithdrawal };
+
 /** Returns the outcome of the smallest withdrawal that meets the year's need. */
 export function findWithdrawal(context) {
   const { funds, openingRooms } = context;
-  const problem = {
-    evaluate: (amount) => evaluateWithdrawal(context, amount),
-    extrapolate: (lower, next) => extrapolateWithdrawal(context, lower, next),
-  };
   const fixedCosts = getUncoveredCosts(context, getLivingCosts(context, 0));
   const minimum = Math.max(0, fixedCosts - context.incomeBesidesPay - funds.rmd);
   const maximum = funds.balance;
@@ -92,9 +90,9 @@ export function findWithdrawal(context) {
   // Below a subsidy cap the need can fall, so a step could skip the root and cross the cliff.
   const subsidizedMaximum = openingRooms ? getSubsidizedMaximum(funds, openingRooms) : Infinity;
   if (subsidizedMaximum <= minimum || subsidizedMaximum >= maximum) {
-    return solveWithdrawal(problem, minimum, maximum);
+    return solveWithdrawal(PROBLEM, context, minimum, maximum);
   }
-  const outcome = solveWithdrawal(problem, minimum, subsidizedMaximum);
+  const outcome = solveWithdrawal(PROBLEM, context, minimum, subsidizedMaximum);
   if (outcome.deficit <= DEFICIT_TOLERANCE) return outcome;
-  return solveWithdrawal(problem, subsidizedMaximum, maximum);
+  return solveWithdrawal(PROBLEM, context, subsidizedMaximum, maximum);
 }

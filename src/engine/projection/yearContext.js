@@ -47,6 +47,7 @@ export function openYear(simulation, year) {
     ssIncome,
     incomeBesidesPay:
       ssIncome + cashFlows.pension + cashFlows.taxableIncome + cashFlows.taxFreeIncome,
+    payAfterExpenses: pay.takeHomePay - cashFlows.expense,
     spending: assumptions.annualSpending * simulation.spendingShare * inflationFactor,
     hasRetiree: hasRetiree(holders, year),
     coverage: createMarketplaceCoverage(simulation, rules.health, year, inflationFactor),

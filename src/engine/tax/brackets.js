@@ -9,12 +9,11 @@ export function createBracketTable(thresholds, rates) {
 }
 
 /** Returns the index of the bracket that contains the last dollar of `amount`. */
-export function findBracketIndex(table, amount) {
-  const { thresholds } = table;
-  const lastIndex = thresholds.length - 1;
-  let index = 0;
-  while (index < lastIndex && amount > thresholds[index + 1]) index += 1;
-  return index;
+export function findBracketIndex({ thresholds }, amount) {
+  const bracketCount = thresholds.length;
+  let nextIndex = 1;
+  while (nextIndex < bracketCount && amount > thresholds[nextIndex]) nextIndex += 1;
+  return nextIndex - 1;
 }
 
 /** Returns the tax on a non-negative `amount`. */

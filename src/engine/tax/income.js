@@ -10,11 +10,12 @@ const PERSON_INCOME_FIELDS = [
   'socialSecurity',
 ];
 
-/** Returns an element of `income.people` from `fields`, with 0 dollars for each absent amount. */
-export function createPersonIncome(fields) {
+/** Returns an element of `income.people` with `wages` and 0 dollars for every other amount. */
+export function createWageIncome(age, isRetirementAge, wages) {
   return {
-    isRetirementAge: fields.age >= RETIREMENT_AGE,
-    wages: 0,
+    age,
+    isRetirementAge,
+    wages,
     pretaxContribution: 0,
     iraContribution: 0,
     hsaContribution: 0,
@@ -24,8 +25,12 @@ export function createPersonIncome(fields) {
     otherIncome: 0,
     socialSecurity: 0,
     penalizedWithdrawal: 0,
-    ...fields,
   };
+}
+
+/** Returns an element of `income.people` from `fields`, with 0 dollars for each absent amount. */
+export function createPersonIncome(fields) {
+  return { ...createWageIncome(fields.age, fields.age >= RETIREMENT_AGE, 0), ...fields };
 }
 
 export function sumRetirementIncome(person) {
@@ -48,6 +53,7 @@ export function summarizeIncome(rules, income) {
   let iraContribution = 0;
   let hsaContribution = 0;
   let socialSecurity = 0;
+  let penalizedWithdrawal = 0;
   let seniorCount = 0;
 
   for (let index = 0; index < people.length; index += 1) {
@@ -58,6 +64,7 @@ export function summarizeIncome(rules, income) {
     hsaContribution += person.hsaContribution;
     socialSecurity += person.socialSecurity;
     if (person.age >= SENIOR_AGE) seniorCount += 1;
+    penalizedWithdrawal += person.penalizedWithdrawal;
   }
 
   return {
@@ -66,6 +73,7 @@ export function summarizeIncome(rules, income) {
     iraContribution,
     hsaContribution,
     socialSecurity,
+    penalizedWithdrawal,
     seniorCount,
     filerCount: rules.filerCount,
   };

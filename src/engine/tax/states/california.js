@@ -8,6 +8,10 @@ import {
 } from '../operations';
 
 function calculateExemptionCredits(figures, { summary, adjustedGrossIncome }) {
+  const creditCount = summary.filerCount + summary.seniorCount;
+  if (adjustedGrossIncome <= figures.creditPhaseOutThreshold)
+    return figures.exemptionCredit * creditCount;
+
   const { stepSize, reductionPerStep } = figures.creditPhaseOut;
   const stepCount = countPhaseOutSteps(
     adjustedGrossIncome,
@@ -15,24 +19,11 @@ function calculateExemptionCredits(figures, { summary, adjustedGrossIncome }) {
     stepSize,
   );
   const credit = Math.max(0, figures.exemptionCredit - stepCount * reductionPerStep);
-  return credit * (summary.filerCount + summary.seniorCount);
-}
-
-function calculateEarlyWithdrawalTax(figures, people, recorder) {
-  let penalizedWithdrawal = 0;
-  for (let index = 0; index < people.length; index += 1) {
-    penalizedWithdrawal += people[index].penalizedWithdrawal;
-  }
-  return applyRate(
-    'earlyWithdrawalTax',
-    figures.earlyWithdrawalRate,
-    penalizedWithdrawal,
-    recorder,
-  );
+  return credit * creditCount;
 }
 
 export function calculateCaliforniaTax({ state: figures }, taxReturn, recorder) {
-  const { stateIncome, income } = taxReturn;
+  const { stateIncome, summary } = taxReturn;
   const { standardDeduction, surtax } = figures;
   const netIncome = applyDeduction(stateIncome, 'standardDeduction', standardDeduction, recorder);
   const taxableIncome = finalizeTaxableIncome(netIncome, recorder);
@@ -42,6 +33,11 @@ export function calculateCaliforniaTax({ state: figures }, taxReturn, recorder) 
   return (
     applyCredit(bracketTax, 'exemptionCredit', credits, recorder) +
     applyRate('surtax', surtax.rate, taxableIncome - surtax.threshold, recorder) +
-    calculateEarlyWithdrawalTax(figures, income.people, recorder)
+    applyRate(
+      'earlyWithdrawalTax',
+      figures.earlyWithdrawalRate,
+      summary.penalizedWithdrawal,
+      recorder,
+    )
   );
 }

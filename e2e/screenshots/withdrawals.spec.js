@@ -1,14 +1,13 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
-import { expect, getVisibleText, openTab, pressButton, test } from '../support/phone';
-import { EARLY_RETIREES, moveToState } from '../support/withdrawalSamples';
-
-async function openIncomeTab(openPhone, user) {
-  const page = await openPhone({ user });
-  await openTab(page, 'Income');
-  return page;
-}
+import { expect, getVisibleText, pressButton, test } from '../support/phone';
+import {
+  EARLY_RETIREES,
+  moveToState,
+  openAnnualTable,
+  openIncomeTab,
+} from '../support/withdrawals';
 
 async function captureSheet(page, buttonName, name) {
   await page.getByRole('button', { name: buttonName }).first().click();
@@ -24,13 +23,12 @@ test('withdrawals of a couple', async ({ openPhone }) => {
   await captureScreen(page, 'withdrawals-home', { fullHeight: 2200 });
   await captureSheet(page, /^Left at 95/, 'ending-balance');
 
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 1700);
+  await getVisibleText(page, 'Three ways to draw').hover();
+  await page.mouse.wheel(0, 1900);
   await captureScreen(page, 'withdrawals-scrolled');
 
-  await pressButton(page, 'See the annual table');
-  await expect(getVisibleText(page, 'Tap a figure to see why')).toBeVisible();
-  await page.mouse.move(200, 400);
+  await openAnnualTable(page);
+  await page.getByRole('button', { name: /^2030,/ }).hover();
   await page.mouse.wheel(0, 340);
   await captureScreen(page, 'withdrawals-table');
   await pressButton(page, 'Swipe for taxes and balance');
@@ -47,11 +45,13 @@ test('the subsidy option and the explanations of cells', async ({ openPhone }) =
   await captureSheet(page, /^At stake with Roth ladder/, 'subsidy');
 
   await page.getByRole('switch', { name: 'Keep the subsidy' }).click();
-  await pressButton(page, 'See the annual table');
+  await openAnnualTable(page);
   await captureSheet(page, /^State tax in 2029/, 'state-tax');
   await captureSheet(page, /^Health cost in 2029/, 'health');
   await captureSheet(page, /^Taxable account in 2029/, 'withdrawal');
   await captureSheet(page, /^Moved to Roth in 2029/, 'conversion');
+  await captureSheet(page, /^Federal tax in 2034/, 'federal-tax');
+  await captureSheet(page, /^Ending balance in 2034/, 'balance');
   await captureSheet(page, 'Explain Federal tax', 'column');
 });
 
@@ -63,7 +63,9 @@ test('a plan that runs short, in a state without an estimate', async ({ openPhon
   const page = await openIncomeTab(openPhone, await seedPlan(sample));
   await expect(getVisibleText(page, 'Three ways to draw')).toBeVisible();
   await captureScreen(page, 'withdrawals-short', { fullHeight: 2200 });
-  await pressButton(page, 'See the annual table');
+  await captureSheet(page, /^Lasts to/, 'depletion');
+  await captureSheet(page, /^Lifetime tax/, 'lifetime-tax');
+  await openAnnualTable(page);
   await pressButton(page, 'Swipe for taxes and balance');
   await captureScreen(page, 'withdrawals-not-estimated');
 });
@@ -80,7 +82,7 @@ test('the longest name and the largest amounts', async ({ openPhone }) => {
   const page = await openIncomeTab(openPhone, await seedPlan(sample));
   await expect(getVisibleText(page, 'Three ways to draw')).toBeVisible();
   await captureScreen(page, 'withdrawals-limits');
-  await pressButton(page, 'See the annual table');
+  await openAnnualTable(page);
   await pressButton(page, 'Swipe for taxes and balance');
   await captureScreen(page, 'withdrawals-table-limits');
 });

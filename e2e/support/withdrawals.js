@@ -1,3 +1,5 @@
+import { expect, getVisibleText, openTab, pressButton } from './phone';
+
 /** Retired at 61 and 60 in New York. Bracket fill and the Roth ladder cross the subsidy cliff. */
 export const EARLY_RETIREES = {
   household: { stateCode: 'NY' },
@@ -26,4 +28,20 @@ export const EARLY_RETIREES = {
 
 export function moveToState(sample, stateCode) {
   return { ...sample, household: { ...sample.household, stateCode } };
+}
+
+export async function openIncomeTab(openPhone, user) {
+  const page = await openPhone({ user });
+  await openTab(page, 'Income');
+  return page;
+}
+
+export async function openAnnualTable(page) {
+  await pressButton(page, 'See the annual table');
+  await expect(getVisibleText(page, 'Tap a figure to see why')).toBeVisible();
+}
+
+/** Returns a cell of the annual table. Only the rows near the viewport exist. */
+export function getCell(page, column, year) {
+  return page.getByRole('button', { name: `${column} in ${year},` });
 }

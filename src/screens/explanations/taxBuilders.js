@@ -32,7 +32,9 @@ function createStepGroups(context, steps) {
   steps.forEach((step, index) => {
     const line = createStepLine(context, step);
     if (step.kind === 'line') {
-      lines.push(line);
+      // A step that is recorded for each person shows its hint once.
+      const isRepeated = lines.some(({ hint }) => hint === line.hint);
+      lines.push(isRepeated ? { ...line, hint: undefined } : line);
       return;
     }
     if (lines.some(({ isPinned }) => !isPinned)) {

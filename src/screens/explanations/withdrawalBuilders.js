@@ -26,7 +26,7 @@ function createCostLines(context) {
 function createTaxLines({ row, createLine }) {
   if (row.extraTax === 0) return [];
   return [
-    createLine('federalTax', row.fedTax),
+    createLine(row.rothConversion > 0 ? 'conversionYearTax' : 'federalTax', row.fedTax),
     createLine('stateTax', row.stateTax),
     createLine('wageTax', -row.wageTax),
   ];
@@ -44,7 +44,7 @@ function createNeedLines(context) {
   ];
 }
 
-function createNeedGroup(context) {
+function createNeedGroup(context, totalKey = 'totalWithdrawal') {
   const { t, row, year, createLine } = context;
   return {
     title: t('groups.need', { year }),
@@ -53,7 +53,7 @@ function createNeedGroup(context) {
       createLine('surplus', row.reinvested),
       createLine('shortfall', -row.shortfall),
     ],
-    total: createLine('totalWithdrawal', row.totalWithdrawal),
+    total: createLine(totalKey, row.totalWithdrawal),
   };
 }
 
@@ -86,19 +86,24 @@ function describeWithdrawal(context, source) {
   if (row.totalWithdrawal < HALF_DOLLAR) {
     return t(row.shortfall > 0 ? 'withdrawal.depleted' : 'withdrawal.notNeeded', { year });
   }
-  const isUsed = WITHDRAWAL_FIGURES[source](row) >= HALF_DOLLAR;
-  return [
-    t(isUsed ? 'withdrawal.used' : 'withdrawal.unused', { year }),
-    t(`withdrawal.order.${plan.scenario.strategy}`),
-    ...(source === 'traditional' ? describeRmds(context) : []),
-  ].join(' ');
+  const order = t(`withdrawal.order.${plan.scenario.strategy}`);
+  if (WITHDRAWAL_FIGURES[source](row) < HALF_DOLLAR) {
+    return `${t('withdrawal.unused', { year })} ${order}`;
+  }
+  const reason = row.reinvested > 0 ? t('withdrawal.required', { year }) : order;
+  return [reason, ...(source === 'traditional' ? describeRmds(context) : [])].join(' ');
 }
 
 /** `source` is a key of `WITHDRAWAL_FIGURES`. */
 export function explainWithdrawal(context, source) {
+  const { row, formatAmount } = context;
+  const isOnlySource =
+    formatAmount(WITHDRAWAL_FIGURES[source](row)) === formatAmount(row.totalWithdrawal);
   return {
     sentence: describeWithdrawal(context, source),
-    groups: [createNeedGroup(context), createSourceGroup(context, source)],
+    groups: isOnlySource
+      ? [createNeedGroup(context, `from.${source}`)]
+      : [createNeedGroup(context), createSourceGroup(context, source)],
     tip: context.t(`columns.${source}`),
   };
 }
@@ -144,6 +149,7 @@ export function explainConversion({ t, plan, row, year, details, createLine }) {
   }
   const { bracketTop, bracketRoom, subsidyRoom, amount } = details.conversion;
   const allowedAmount = Math.min(bracketRoom, subsidyRoom ?? bracketRoom);
+  const hasEarlyFiler = details.income.people.some(({ isRetirementAge }) => !isRetirementAge);
   const occupiedKey = bracketRoom > bracketTop ? 'spareDeductions' : 'occupiedRoom';
   const lines = [
     createLine('bracketTop', bracketTop),
@@ -152,8 +158,10 @@ export function explainConversion({ t, plan, row, year, details, createLine }) {
     createLine('unusedRoom', amount - allowedAmount),
   ];
   return {
-    sentence: t('conversion.sentence', { year }),
+    sentence: t(allowedAmount < bracketRoom ? 'conversion.capped' : 'conversion.sentence', {
+      year,
+    }),
     groups: [{ lines, total: createLine('conversion', row.rothConversion) }],
-    tip: t('conversion.tip'),
+    tip: hasEarlyFiler ? t('conversion.tip') : undefined,
   };
 }

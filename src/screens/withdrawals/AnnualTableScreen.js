@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingVertical: 6,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingLeft: 10,
+    paddingRight: 6,
   },
   notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText, Card } from '../../components/common';
+import { AppText, Card, PendingBadge } from '../../components/common';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
-import { selectDollarMode } from '../../store';
+import { selectDollarMode, selectHasDraftRetireAges, selectPendingRecordIds } from '../../store';
 import { StrategyColumn } from './StrategyColumn';
 import { useStrategyActions } from './useStrategyActions';
 
@@ -14,9 +14,16 @@ export function StrategyCard({ comparison: { results, active }, onExplain }) {
   const { t } = useTranslation('withdrawals');
   const dollarMode = useSelector(selectDollarMode);
   const isStacked = useStackedLayout();
-  const { selectStrategy } = useStrategyActions(active.plan.scenario);
-  const { people } = active.plan;
+  const { people, scenario } = active.plan;
+  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(scenario.id));
+  const hasDraftAges = useSelector(selectHasDraftRetireAges);
+  const { selectStrategy } = useStrategyActions(scenario);
   const youngest = people.find(({ id }) => id === active.figures.youngestPersonId);
+  const notes = [
+    t(`strategies.descriptions.${active.strategy}`),
+    people.length > 1 && t('strategies.ageNote', { name: youngest.displayLabel }),
+    hasDraftAges && t('strategies.draftNote'),
+  ];
 
   return (
     <Card title={t('strategies.title')} headerRight={t(`dollars.${dollarMode}`)}>
@@ -37,14 +44,14 @@ export function StrategyCard({ comparison: { results, active }, onExplain }) {
         ))}
       </View>
       <AppText variant="caption" color="textSecondary">
-        {t(`strategies.descriptions.${active.strategy}`)}
-        {people.length > 1 && ` ${t('strategies.ageNote', { name: youngest.displayLabel })}`}
+        {notes.filter(Boolean).join(' ')}
       </AppText>
+      {isPending && <PendingBadge />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.xs, marginHorizontal: -spacing.sm },
+  columns: { gap: spacing.xs, marginHorizontal: -10 },
   row: { flexDirection: 'row' },
 });

@@ -33,6 +33,7 @@ export function StrategyColumn({ result, dollarMode, isSelected, onSelect, onExp
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH && !isStacked;
   const { strategy, plan } = result;
   const name = t(`strategies.names.${strategy}`);
+  const labelOptions = { age: plan.household.planEndAge, context: isNarrow ? 'narrow' : undefined };
   const fill = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
     : { backgroundColor: colors.background, borderColor: colors.background };
@@ -67,7 +68,7 @@ export function StrategyColumn({ result, dollarMode, isSelected, onSelect, onExp
           key={figure}
           size="small"
           isCentered
-          label={t(`strategies.metrics.${figure}`, { age: plan.household.planEndAge })}
+          label={t(`strategies.metrics.${figure}`, labelOptions)}
           value={value}
           color={color}
           onPress={() => onExplain({ figure, source: strategy })}

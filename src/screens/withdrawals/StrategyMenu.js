@@ -22,10 +22,10 @@ export function StrategyMenu({ scenario }) {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText variant="titleSmall" maxFontSizeMultiplier={1.5}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
           {name}
         </AppText>
-        <Icon name="chevron-down" size={20} />
+        <Icon name="chevron-down" size={18} />
       </Touchable>
       <OptionSheet
         isVisible={isOpen}

@@ -6,7 +6,7 @@ import { AppText, Icon, Touchable } from '../../../components/common';
 import { useAppTheme } from '../../../components/theme/useAppTheme';
 import { radii, spacing } from '../../../constants/theme';
 
-const TRACK_WIDTH = 72;
+const TRACK_WIDTH = 56;
 
 /** Shows how far the columns of `table` are scrolled. A press scrolls to the last column. */
 export function ScrollHint({ table }) {

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', borderTopWidth: 1, borderBottomWidth: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
   columns: { flexDirection: 'row', minWidth: '100%', height: '100%' },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingRight: spacing.sm },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingRight: 7 },
   yearCell: { paddingLeft: spacing.md, borderRightWidth: 1 },
   amountCell: { flexGrow: 1, justifyContent: 'flex-end' },
   title: { flexShrink: 1 },

@@ -5,10 +5,10 @@ import { convertAmount, YEAR_FIGURES } from '../../explanations/yearFigures';
 /** Text in the table scales up to this factor, and every size below scales with it. */
 export const MAX_FONT_SCALE = 1.6;
 
-const SIZES = { yearWidth: 76, headerHeight: 50, rowHeight: 46, milestoneHeight: 28 };
-const MIN_COLUMN_WIDTH = 88;
+const SIZES = { yearWidth: 72, headerHeight: 50, rowHeight: 46, milestoneHeight: 28 };
+const MIN_COLUMN_WIDTH = 84;
 const CHARACTER_WIDTH = 9;
-const CELL_PADDING = 18;
+const CELL_PADDING = 14;
 const REQUIRED_COLUMNS = ['federalTax', 'stateTax', 'healthCost', 'netWorth'];
 
 /** Returns `{ name, width }` for the required columns and each that holds an amount. */

@@ -97,8 +97,10 @@ export function estimateHealthGap(plan, { magi, premiumMonthly = null }) {
         monthlyPremium: premiumMonthly ?? getDefaultMonthlyPremium(rules, age),
       })),
     );
-    const { premium } = coverage;
-    const subsidy = calculateCoverageSubsidy(rules, coverage, magi);
+    // Whole dollars, so that the displayed years add up to the displayed totals.
+    const premium = Math.round(coverage.premium);
+    const netPremium = coverage.premium - calculateCoverageSubsidy(rules, coverage, magi);
+    const subsidy = premium - Math.round(netPremium);
     return {
       year,
       enrollees,

@@ -26,13 +26,13 @@ function matchArticle(article, terms) {
 
   const matchCounts = paragraphs.map((paragraph) => countMatches(paragraph, terms));
   const excerpt = paragraphs[matchCounts.indexOf(Math.max(...matchCounts))];
-  const score = countMatches(title, terms) + countMatches(`${title} ${keywords}`, terms);
+  const score = 2 * countMatches(title, terms) + countMatches(keywords, terms) + matchCounts[0];
   return [{ ...article, excerpt, score }];
 }
 
 /**
- * Returns the `articles` that contain every word of `query`, with title and keyword matches first.
- * Each has an `excerpt`, the first paragraph with the most matching words.
+ * Returns the `articles` that contain every word of `query`, ranked by matches in the title,
+ * keywords and answer. Each has an `excerpt`, the first paragraph with the most matching words.
  */
 export function searchArticles(articles, query) {
   const terms = parseTerms(query);

@@ -31,7 +31,7 @@ function BreakEvenSheet({ result, name, onClose }) {
   return (
     <InfoSheet
       articleId="breakEven"
-      title={t('breakEven.title')}
+      title={t('breakEven.sheetTitle')}
       tip={t('breakEven.tip')}
       onClose={onClose}
       {...explanation}

@@ -22,8 +22,10 @@ const AVATAR_SIZE = 32;
 const formatMonthly = (amount, t) =>
   t('common:period.perMonth', { amount: formatCurrency(amount) });
 
-const describeClaim = ({ piaPct, claimYear }, t) =>
-  t('ages.detail', { percent: formatPercent(piaPct, 1), year: claimYear });
+const getClaimValues = ({ piaPct, claimYear }) => ({
+  percent: formatPercent(piaPct, 1),
+  year: claimYear,
+});
 
 function ClaimRow({ claim, axis, person, onSelect }) {
   const { t } = useTranslation('socialSecurity');
@@ -33,9 +35,8 @@ function ClaimRow({ claim, axis, person, onSelect }) {
     .filter(({ isDisabled }) => !isDisabled)
     .map((option) => ({
       value: option.claimAge,
-      label: t('ages.option', { age: option.claimAge }),
-      description: describeClaim(option, t),
-      amount: formatMonthly(option.ownMonthly, t),
+      label: t('ages.option', { age: option.claimAge, amount: formatCurrency(option.ownMonthly) }),
+      description: t('ages.optionDetail', getClaimValues(option)),
     }));
 
   return (
@@ -43,7 +44,7 @@ function ClaimRow({ claim, axis, person, onSelect }) {
       <ListRow
         leading={<PersonAvatar name={name} role={person.role} size={AVATAR_SIZE} />}
         title={t(axis.isClaimFixed ? 'ages.claimed' : 'ages.claims', { name, age: claim.claimAge })}
-        subtitle={describeClaim(claim, t)}
+        subtitle={t('ages.detail', getClaimValues(claim))}
         amount={formatMonthly(claim.ownMonthly, t)}
         onPress={axis.isClaimFixed ? undefined : () => setIsSheetVisible(true)}
       />

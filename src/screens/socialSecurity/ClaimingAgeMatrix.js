@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
@@ -7,8 +7,7 @@ import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { formatCurrency } from '../../utils/format';
 import { MATRIX_FONT_SCALE, MatrixCell } from './MatrixCell';
-
-const MIN_REGULAR_WIDTH = 375;
+import { useIsNarrow } from './useIsNarrow';
 
 function AxisHeading({ axis, option, person, style }) {
   const { t } = useTranslation('socialSecurity');
@@ -27,9 +26,11 @@ function AxisHeading({ axis, option, person, style }) {
         </AppText>
         <AppText {...nameProps}>{option.claimAge}</AppText>
       </View>
-      <AppText {...detailProps} align="center">
-        {t('common:period.perMonth', { amount: formatCurrency(option.ownMonthly) })}
-      </AppText>
+      {option.ownMonthly > 0 && (
+        <AppText {...detailProps} align="center">
+          {t('common:period.perMonth', { amount: formatCurrency(option.ownMonthly) })}
+        </AppText>
+      )}
       {axis.isClaimFixed && <AppText {...detailProps}>{t('matrix.claimed')}</AppText>}
     </View>
   );
@@ -41,9 +42,8 @@ function AxisHeading({ axis, option, person, style }) {
  */
 export function ClaimingAgeMatrix({ matrix, peopleById, onSelect }) {
   const { t } = useTranslation('socialSecurity');
-  const { width, fontScale } = useWindowDimensions();
   const isStacked = useStackedLayout();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const { rowAxis, columnAxis, rows } = matrix;
   const gap = isNarrow ? spacing.xs : 6;
   const rowHeadingStyle = isNarrow ? styles.narrowRowHeading : styles.rowHeading;

@@ -8,6 +8,7 @@ import { Button, OptionSheet, PersonAvatar, StatusBadge } from '../../components
 import { spacing } from '../../constants/theme';
 import { selectPeople, selectUid } from '../../store';
 import { formatCurrency } from '../../utils/format';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Opens the Benefits editor; in a household of two it first asks for the person. */
 export function EditBenefitsButton() {
@@ -15,6 +16,7 @@ export function EditBenefitsButton() {
   const navigation = useNavigation();
   const people = useSelector(selectPeople);
   const uid = useSelector(selectUid);
+  const isNarrow = useIsNarrow();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openEditor = (personId) => navigation.navigate('Benefits', { personId });
 
@@ -33,7 +35,8 @@ export function EditBenefitsButton() {
       <Button
         variant="text"
         isCompact
-        label={t('edit.action')}
+        label={t(isNarrow ? 'common:actions.edit' : 'edit.action')}
+        accessibleName={t('edit.action')}
         onPress={() => (people.length > 1 ? setIsSheetVisible(true) : openEditor(people[0].id))}
         style={styles.button}
       />

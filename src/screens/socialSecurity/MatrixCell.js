@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../components/common';
 import { useAppTheme } from '../../components/theme/useAppTheme';
-import { radii, spacing } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
 
@@ -34,7 +34,8 @@ export function MatrixCell({ cell, peopleById, isStacked, isNarrow, onPress }) {
   const { t } = useTranslation('socialSecurity');
   const { colors } = useAppTheme();
   const { isSelected, isDisabled, intensity } = cell;
-  const claims = cell.people.map(({ personId, claimAge, piaPct }) => ({
+  const claims = cell.people.map(({ personId, claimAge, piaPct, ownMonthly }) => ({
+    hasOwnBenefit: ownMonthly > 0,
     name: peopleById[personId].displayLabel,
     role: peopleById[personId].role,
     age: claimAge,
@@ -87,17 +88,15 @@ export function MatrixCell({ cell, peopleById, isStacked, isNarrow, onPress }) {
             {formatCompactCurrency(cell.lifetimeTotal)}
           </AppText>
           <View style={!isNarrow && styles.line}>
-            {claims.map(({ role, percent }) => (
-              <AppText key={role} {...getTextProps(TONES[role].color)}>
-                {percent}
-              </AppText>
-            ))}
+            {claims
+              .filter(({ hasOwnBenefit }) => hasOwnBenefit)
+              .map(({ role, percent }) => (
+                <AppText key={role} {...getTextProps(TONES[role].color)}>
+                  {percent}
+                </AppText>
+              ))}
           </View>
-          {Boolean(topUp) && (
-            <AppText {...getTextProps('textSecondary')}>
-              {t('common:period.perMonth', { amount: `+${topUp}` })}
-            </AppText>
-          )}
+          {Boolean(topUp) && <AppText {...getTextProps('textSecondary')}>{`+${topUp}`}</AppText>}
         </>
       )}
       {listMarkers(cell).map((marker) => (
@@ -120,7 +119,7 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, borderRadius: radii.field },
   blank: { borderWidth: 1, borderStyle: 'dashed' },
   total: { fontWeight: '700' },
-  line: { flexDirection: 'row', gap: spacing.xs },
+  line: { flexDirection: 'row', gap: 6 },
   marker: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   markerText: { fontWeight: '600' },
 });

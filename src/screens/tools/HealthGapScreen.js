@@ -72,6 +72,7 @@ export function HealthGapScreen({ navigation }) {
           <CurrencyField
             name="premiumMonthly"
             label={t('healthGap.premium')}
+            placeholder={t('healthGap.premiumPlaceholder')}
             hint={t('healthGap.premiumHint')}
           />
         </>

@@ -17,7 +17,7 @@ import { formatAge, formatCurrency, formatDate, formatPercent } from '../../util
 import { InfoSheet } from '../faq/InfoSheet';
 import { useArticleLink } from '../faq/useArticleLink';
 
-const DIVISOR_DECIMAL_COUNT = 4;
+const DIVISOR_DECIMAL_COUNT = 6;
 
 function MethodSheet({ result, values, lifeExpectancy, onClose }) {
   const { t } = useTranslation('tools');

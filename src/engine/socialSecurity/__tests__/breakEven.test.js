@@ -1,5 +1,5 @@
 import { createPerson, createPlan } from '../../__tests__/benefitFixtures';
-import { calculateBreakEven } from '../breakEven';
+import { calculateBreakEven, listBreakEvenOptions } from '../breakEven';
 
 const dana = createPerson('dana');
 
@@ -38,4 +38,24 @@ test('a delay that only displaces the spousal benefit never breaks even', () => 
 
 test('a person who has claimed has no comparison', () => {
   expect(compareClaims([{ ...dana, hasClaimedSocialSecurity: true }])).toBeNull();
+});
+
+describe('listBreakEvenOptions', () => {
+  test('the pairs start at the earliest open age, the widest first', () => {
+    const plan = createPlan([createPerson('dana', { birthDate: '1963-06-15' })]);
+    expect(listBreakEvenOptions(plan)[0].agePairs).toEqual([
+      { earlyAge: 64, lateAge: 70 },
+      { earlyAge: 64, lateAge: 67 },
+      { earlyAge: 67, lateAge: 70 },
+    ]);
+  });
+
+  test.each([
+    ['has claimed', { hasClaimedSocialSecurity: true }],
+    ['turns 70 this year', { birthDate: '1957-06-15' }],
+    ['has no own benefit', { ssPiaMonthly: 0 }],
+  ])('a partner who %s is omitted', (_, fields) => {
+    const plan = createPlan([dana, createPerson('luis', fields)]);
+    expect(listBreakEvenOptions(plan)).toMatchObject([{ personId: 'dana' }]);
+  });
 });

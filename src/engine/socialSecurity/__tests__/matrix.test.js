@@ -81,3 +81,19 @@ test('a claim while working reports what the earnings test withholds', () => {
   const [cells] = calculateMatrix([{ ...dana, salary: 150000, retireAge: 64 }]).rows;
   expect(cells.map((cell) => cell.withheldTotal)).toEqual([19 * 2100, 0, 0]);
 });
+
+test('the itemized lifetime benefits less the withheld amount equal each total', () => {
+  const worker = { ...dana, salary: 90000, retireAge: 66 };
+  for (const cell of calculateMatrix([worker, luis]).rows.flat()) {
+    const [first, second] = cell.people.map(
+      ({ lifetimeBenefits: { own, spousal, survivor } }) => own + spousal + survivor,
+    );
+    expect(first + second - cell.withheldTotal).toBeCloseTo(cell.lifetimeTotal);
+  }
+});
+
+test('only the person whose wages cause withholding has excess earnings', () => {
+  const worker = { ...dana, salary: 90000, retireAge: 66 };
+  const { people } = calculateMatrix([worker, luis]).rows[0][0];
+  expect(people.map(({ hasExcessEarnings }) => hasExcessEarnings)).toEqual([true, false]);
+});

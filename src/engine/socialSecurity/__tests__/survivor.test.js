@@ -51,3 +51,13 @@ test('a household of one has no survivor', () => {
   const plan = createPlan([createPerson('dana')]);
   expect(calculateSurvivorOutcome(plan, { deceasedId: 'dana' })).toBeNull();
 });
+
+test.each([
+  [60, true],
+  [80, false],
+])(
+  'after a death at %i, isDelayed is %s for a survivor who claims at 67',
+  (deathAge, isDelayed) => {
+    expect(calculateOutcome({}, { deathAge })).toMatchObject({ isDelayed });
+  },
+);

@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../../dev/jest/renderApp';
+import { fillFields, pressButton, pressControl } from '../../../../dev/jest/userActions';
+import { seedPlan } from '../../../../dev/seed';
+import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
+
+const RETIREE = {
+  ...PRIYA,
+  person: { ...PRIYA.person, birthDate: '1954-09-21', isRetired: true },
+  accounts: [{ name: 'IRA', type: 'tradIra', balance: 400000 }],
+};
+
+let coupleOwner;
+
+beforeAll(async () => {
+  coupleOwner = await seedPlan({ ...DANA, partner: LUIS.person });
+});
+
+async function renderTools(user, calculatorName) {
+  await renderApp({ user });
+  await pressControl('tab', 'More');
+  await pressButton(/Tools/);
+  if (calculatorName) await pressButton(calculatorName);
+}
+
+async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+describe('catch-up alerts', () => {
+  it('explains the higher limit at 60', async () => {
+    const person = { ...PRIYA.person, birthDate: '1967-09-21' };
+    await renderTools(await seedPlan({ ...PRIYA, person }));
+    await expectText('$18,000 of $37,250');
+
+    await pressButton('Explain Priya’s room left');
+
+    await expectText('$11,750');
+  });
+});
+
+describe('SEPP', () => {
+  beforeEach(() => renderTools(coupleOwner, /Early withdrawals/));
+
+  it('starts from the largest pre-tax account and explains a method', async () => {
+    // $612,400 over a life expectancy of 32.5 years.
+    await pressButton(/^RMD method, \$18,843/);
+
+    await expectText('32.5');
+  });
+
+  it('replaces the result with a message for invalid input', async () => {
+    await fillFields({ 'Account balance': 'lots' });
+
+    await expectText('Enter a dollar amount, like 1,250 or 150k.');
+    expect(screen.queryByText('You could take each year')).toBeNull();
+  });
+
+  it('notes a rate above 5%', async () => {
+    await fillFields({ 'Interest rate': '5.5' });
+
+    await expectText('Over 5% may not be allowed');
+  });
+
+  it('refuses an age from 59½', async () => {
+    await fillFields({ 'Starting age': '60' });
+
+    await expectText('SEPP is only for people under 59½');
+    expect(screen.queryByText('You could take each year')).toBeNull();
+  });
+
+  it('switches to the partner’s values', async () => {
+    await pressControl('radio', 'Luis');
+
+    expect(await screen.findByDisplayValue('52')).toBeOnTheScreen();
+    await expectText('No result yet');
+  });
+});
+
+describe('health gap', () => {
+  it('shows each year’s subsidy and the distance to the cliff', async () => {
+    await renderTools(coupleOwner, /Health coverage gap/);
+
+    await fillFields({ 'Household income a year': '80k', 'Monthly premium per person': '1000' });
+
+    // The household pays 10.22% of $80,000, which is $8,176, also in the year with two premiums.
+    await expectText('$24,000 premium − $15,824 subsidy');
+    await expectText('$6,560');
+    await pressButton('Your cost until Medicare, $40,880');
+    await expectText('ACA subsidy');
+  });
+
+  it.each([
+    ['CA', '15k', 'You may qualify for Medicaid'],
+    ['TX', '15k', 'Too little income for a subsidy'],
+    ['TX', '86,561', 'No subsidy at this income'],
+  ])('in %s at %s says "%s"', async (stateCode, income, expectedTitle) => {
+    const user = await seedPlan({ ...DANA, household: { stateCode }, partner: LUIS.person });
+    await renderTools(user, /Health coverage gap/);
+
+    await fillFields({ 'Household income a year': income });
+
+    await expectText(expectedTitle);
+  });
+
+  it('has no calculator for a retirement at 65 or later', async () => {
+    await renderTools(await seedPlan(RETIREE), /Health coverage gap/);
+
+    await expectText('No gap to cover');
+  });
+});
+
+describe('QCD', () => {
+  it('counts a gift only up to the yearly limit', async () => {
+    await renderTools(await seedPlan(RETIREE), /Giving from an IRA/);
+
+    await fillFields({ 'Gift each year': '150k', 'Marginal tax rate': '22' });
+
+    await expectText('Over the yearly limit');
+    // 22% of $114,000.
+    await pressButton(/^Tax saved, \$25,080/);
+    await expectText('Gift that qualifies');
+  });
+
+  it('shows no savings without an IRA, and the date of 70½', async () => {
+    await renderTools(coupleOwner, /Giving from an IRA/);
+
+    await expectText('A QCD has to come from an IRA');
+    await expectText(/^Dana can give this way from July 4, 2043/);
+  });
+});

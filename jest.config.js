@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// The presets' setup files read the environment, and they run before those of a project.
+require('./dev/jest/setEnvironment');
+
 const TEST_TIMEOUT_MS = 60000;
 const EMULATOR_TESTS = '**/__tests__/**/*.emulator.test.js';
 const UI_DIRECTORIES = ['components', 'hooks', 'navigation', 'screens'].map(
@@ -20,7 +23,6 @@ const ES_MODULE_PACKAGES = [
 
 const commonConfig = {
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/build/'],
-  setupFiles: ['<rootDir>/dev/jest/setEnvironment.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

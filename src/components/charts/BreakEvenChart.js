@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Svg, { Line, Polygon } from 'react-native-svg';
 
 import { formatCompactCurrency } from '../../utils/format';
@@ -76,7 +77,7 @@ export function BreakEvenChart({ points, earlyAge, lateAge, breakEvenAge, height
         firstLabel={t('breakEven.firstAge', { age: firstAge })}
         highlightedValue={crossingAge}
       />
-      <Svg width={width} height={height} style={{ position: 'absolute' }}>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         {crossing && (
           <>
             <Polygon points={crossing.polygon} fill={colors.chartFill} fillOpacity={0.16} />

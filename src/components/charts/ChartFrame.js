@@ -5,8 +5,11 @@ export function getImageProps(summary) {
   return { accessible: true, accessibilityRole: 'image', 'aria-label': summary };
 }
 
-/** Container of a chart. `children` render once `width` is measured. Other props go to the View. */
-export function ChartFrame({ width, height, children, ...viewProps }) {
+/**
+ * Container of a chart. `children` and the touchable `overlay` render once `width` is measured.
+ * Other props go to the View.
+ */
+export function ChartFrame({ width, height, overlay, children, ...viewProps }) {
   return (
     <View style={{ height }} {...viewProps}>
       {width > 0 && (
@@ -14,6 +17,7 @@ export function ChartFrame({ width, height, children, ...viewProps }) {
           {children}
         </View>
       )}
+      {width > 0 && overlay}
     </View>
   );
 }

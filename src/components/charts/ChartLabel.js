@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
@@ -23,7 +24,7 @@ export function ChartLabel({ color = 'textSecondary', isStrong, position, ...pro
 }
 
 /** Pill at the top of a chart, centered on `x` as far as `chartWidth` allows. */
-export function ChartTooltip({ x, chartWidth, text }) {
+export const ChartTooltip = memo(function ChartTooltip({ x, chartWidth, text }) {
   const { colors } = useAppTheme();
   const [width, handleLayout] = useMeasuredWidth();
   const translateX = Math.max(0, Math.min(x - width / 2, chartWidth - width));
@@ -53,7 +54,7 @@ export function ChartTooltip({ x, chartWidth, text }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { position: 'absolute' },

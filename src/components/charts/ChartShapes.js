@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useAppTheme } from '../theme/useAppTheme';
@@ -18,7 +18,7 @@ export function SolidLine({ coordinates, color, strokeWidth = 3, testID }) {
   );
 }
 
-export function DashedLine({ coordinates, testID }) {
+export const DashedLine = memo(function DashedLine({ coordinates, testID }) {
   const { colors } = useAppTheme();
 
   return (
@@ -32,7 +32,18 @@ export function DashedLine({ coordinates, testID }) {
       strokeLinecap="round"
     />
   );
-}
+});
+
+const FadeGradient = memo(function FadeGradient({ id, color }) {
+  return (
+    <Defs>
+      <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+        <Stop offset="0" stopColor={color} stopOpacity={0.34} />
+        <Stop offset="1" stopColor={color} stopOpacity={0.02} />
+      </LinearGradient>
+    </Defs>
+  );
+});
 
 /** Area between `coordinates` and `bottom`, fading toward the bottom. */
 export function GradientArea({ coordinates, bottom, color }) {
@@ -40,19 +51,14 @@ export function GradientArea({ coordinates, bottom, color }) {
 
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.34} />
-          <Stop offset="1" stopColor={color} stopOpacity={0.02} />
-        </LinearGradient>
-      </Defs>
+      <FadeGradient id={gradientId} color={color} />
       <Path d={createAreaPath(coordinates, bottom)} fill={`url(#${gradientId})`} />
     </>
   );
 }
 
 /** Filled dot with a ring in the card's color, which separates it from the line below. */
-export function Dot({ x, y, color, radius = 5 }) {
+export const Dot = memo(function Dot({ x, y, color, radius = 5 }) {
   const { colors } = useAppTheme();
   return <Circle cx={x} cy={y} r={radius} fill={color} stroke={colors.surface} strokeWidth={2} />;
-}
+});

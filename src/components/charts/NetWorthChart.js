@@ -1,35 +1,23 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { formatCompactCurrency } from '../../utils/format';
-import { createHorizontalPan, getAdjustableProps } from './adjustable';
+import { getAdjustableProps } from './adjustable';
 import { ChartFrame, getImageProps } from './ChartFrame';
 import { NetWorthPlot } from './NetWorthPlot';
 import { createPlot, findPoint, getDomainMaximum } from './plot';
+import { ScrubArea } from './ScrubArea';
 import { describeCurve } from './summaries';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
 const TOP_INSET = 38;
 const NO_MARKERS = [];
 
-/** Returns `value`, or while `isLocked` the value that it had when the lock began. */
+/** Returns `value`, or while `isLocked` the last value from before the lock. */
 function useLockedValue(value, isLocked) {
-  const [lockedValue, setLockedValue] = useState(null);
-  if (isLocked && lockedValue === null) setLockedValue(value);
-  if (!isLocked && lockedValue !== null) setLockedValue(null);
-  return lockedValue ?? value;
-}
-
-function createScrubGesture({ getX, left, right }, onSelectYear) {
-  const selectYearAt = ({ x }) =>
-    onSelectYear(Math.round(getX.invert(Math.max(left, Math.min(x, right)))));
-
-  return Gesture.Race(
-    createHorizontalPan().withTestId('chart-scrub').runOnJS(true).onUpdate(selectYearAt),
-    Gesture.Tap().runOnJS(true).onStart(selectYearAt),
-  );
+  const [lastValue, setLastValue] = useState(value);
+  if (!isLocked && value !== lastValue) setLastValue(value);
+  return isLocked ? lastValue : value;
 }
 
 /**
@@ -54,8 +42,9 @@ export function NetWorthChart({
   const [width, handleLayout] = useMeasuredWidth();
   const firstYear = points[0].year;
   const lastYear = points.at(-1).year;
-  const values = [...points, ...(comparisonPoints ?? [])].map(({ value }) => value);
-  const maximumValue = useLockedValue(getDomainMaximum(values), isScaleLocked);
+  const settledPoints = useLockedValue(points, isScaleLocked);
+  const values = [...settledPoints, ...(comparisonPoints ?? [])].map(({ value }) => value);
+  const maximumValue = getDomainMaximum(values);
   const plot = useMemo(
     () =>
       createPlot({
@@ -67,12 +56,11 @@ export function NetWorthChart({
       }),
     [width, height, firstYear, lastYear, maximumValue],
   );
-  const gesture = useMemo(
-    () => onSelectYear && createScrubGesture(plot, onSelectYear),
-    [plot, onSelectYear],
-  );
   const selectedPoint = findPoint(points, selectedYear);
-  const summary = describeCurve(t, points, comparisonPoints, comparisonName);
+  const summary = useMemo(
+    () => describeCurve(t, settledPoints, comparisonPoints, comparisonName),
+    [t, settledPoints, comparisonPoints, comparisonName],
+  );
   const accessibilityProps = selectedPoint
     ? getAdjustableProps({
         label: summary,
@@ -88,8 +76,14 @@ export function NetWorthChart({
       })
     : getImageProps(summary);
 
-  const chart = (
-    <ChartFrame width={width} height={height} onLayout={handleLayout} {...accessibilityProps}>
+  return (
+    <ChartFrame
+      width={width}
+      height={height}
+      onLayout={handleLayout}
+      overlay={onSelectYear && <ScrubArea plot={plot} onSelectYear={onSelectYear} />}
+      {...accessibilityProps}
+    >
       <NetWorthPlot
         plot={plot}
         points={points}
@@ -100,12 +94,5 @@ export function NetWorthChart({
         hasEndLabels={hasEndLabels}
       />
     </ChartFrame>
-  );
-
-  if (!gesture) return chart;
-  return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>{chart}</View>
-    </GestureDetector>
   );
 }

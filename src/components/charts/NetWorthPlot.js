@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useAppTheme } from '../theme/useAppTheme';
@@ -8,7 +9,7 @@ import { DashedLine, Dot, GradientArea, SolidLine } from './ChartShapes';
 import { NetWorthEndLabels } from './NetWorthEndLabels';
 import { layOutMarkers, MarkerInitials, MarkerShapes, ScrubberShapes } from './NetWorthMarkers';
 import { findPoint, getCoordinates } from './plot';
-import { Reveal } from './Reveal';
+import { RevealCover } from './RevealCover';
 
 /** The drawing of `NetWorthChart`, without gestures or accessibility. */
 export function NetWorthPlot({
@@ -38,33 +39,28 @@ export function NetWorthPlot({
         lastValue={points.at(-1).year}
         highlightedValue={selectedPoint?.year}
       />
-      <Reveal width={width} height={height}>
-        <Svg width={width} height={height}>
-          <GradientArea coordinates={coordinates} bottom={plot.bottom} color={colors.chartFill} />
-          {comparisonCoordinates && (
-            <DashedLine coordinates={comparisonCoordinates} testID="comparison-curve" />
-          )}
-          <SolidLine
-            coordinates={coordinates}
-            color={colors.chartPrimary}
-            testID="net-worth-curve"
-          />
-          {selectedPoint && (
-            <ScrubberShapes
-              plot={plot}
-              point={selectedPoint}
-              comparisonPoint={findPoint(comparisonPoints, selectedPoint.year)}
-            />
-          )}
-          <MarkerShapes markers={positionedMarkers} />
-          {hasEndLabels && renderEndDot(comparisonCoordinates.at(-1), colors.chartBaseline)}
-          {hasEndLabels && renderEndDot(coordinates.at(-1), colors.chartPrimary)}
-        </Svg>
-        <MarkerInitials markers={positionedMarkers} />
-        {hasEndLabels && (
-          <NetWorthEndLabels plot={plot} points={points} comparisonPoints={comparisonPoints} />
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <GradientArea coordinates={coordinates} bottom={plot.bottom} color={colors.chartFill} />
+        {comparisonCoordinates && (
+          <DashedLine coordinates={comparisonCoordinates} testID="comparison-curve" />
         )}
-      </Reveal>
+        <SolidLine coordinates={coordinates} color={colors.chartPrimary} testID="net-worth-curve" />
+        {selectedPoint && (
+          <ScrubberShapes
+            plot={plot}
+            point={selectedPoint}
+            comparisonPoint={findPoint(comparisonPoints, selectedPoint.year)}
+          />
+        )}
+        <MarkerShapes markers={positionedMarkers} />
+        {hasEndLabels && renderEndDot(comparisonCoordinates.at(-1), colors.chartBaseline)}
+        {hasEndLabels && renderEndDot(coordinates.at(-1), colors.chartPrimary)}
+      </Svg>
+      <MarkerInitials markers={positionedMarkers} />
+      {hasEndLabels && (
+        <NetWorthEndLabels plot={plot} points={points} comparisonPoints={comparisonPoints} />
+      )}
+      <RevealCover plot={plot} />
       {selectedPoint && tooltip && (
         <ChartTooltip x={plot.getX(selectedPoint.year)} chartWidth={width} text={tooltip} />
       )}

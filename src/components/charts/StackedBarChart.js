@@ -1,6 +1,7 @@
 import { stack } from 'd3-shape';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useAppTheme } from '../theme/useAppTheme';
@@ -75,7 +76,7 @@ export const StackedBarChart = memo(function StackedBarChart({ years, series, he
       {...getImageProps(describeBars(t, totals, labels))}
     >
       <ChartAxes plot={plot} firstValue={years[0]} />
-      <Svg width={width} height={height} style={{ position: 'absolute' }}>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         {series.map(({ label, color }, index) => (
           <Path key={label} d={createLayerPath(plot, years, layers[index])} fill={colors[color]} />
         ))}

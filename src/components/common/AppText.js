@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { typography } from '../../constants/theme';
@@ -11,7 +12,14 @@ const DEFAULT_MAX_FONT_SCALE = 2;
  * Themed text. `variant` is a key of `typography`, `color` a token name or a literal, and `align`
  * a `textAlign` value. `isNumeric` selects tabular figures. Other props go to `Text`.
  */
-export function AppText({ variant = 'body', color = 'text', align, isNumeric, style, ...props }) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  isNumeric,
+  style,
+  ...props
+}) {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
@@ -24,7 +32,7 @@ export function AppText({ variant = 'body', color = 'text', align, isNumeric, st
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,

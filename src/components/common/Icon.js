@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 
 import { useColor } from '../theme/useAppTheme';
 
 /** Decorative Material Design icon, hidden from screen readers. `color` is a token or a literal. */
-export function Icon({ name, size = 24, color = 'textSecondary', style }) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'textSecondary', style }) {
   return (
     <MaterialDesignIcons
       aria-hidden
@@ -14,4 +15,4 @@ export function Icon({ name, size = 24, color = 'textSecondary', style }) {
       style={[{ width: size, height: size, lineHeight: size, flexShrink: 0 }, style]}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../constants/theme';
@@ -11,7 +12,13 @@ const RING_WIDTH = 2;
  * Decorative circle with the initial of `name`, in the color of `role` (`owner` or `spouse`).
  * `ringColor` is the token of an optional border, such as `onGradient` in a header.
  */
-export function PersonAvatar({ name, role, size = 26, ringColor, style }) {
+export const PersonAvatar = memo(function PersonAvatar({
+  name,
+  role,
+  size = 26,
+  ringColor,
+  style,
+}) {
   const { colors } = useAppTheme();
   const [initial = ''] = name.trim();
   const fontSize = Math.max(12, Math.round(size * 0.42));
@@ -35,7 +42,7 @@ export function PersonAvatar({ name, role, size = 26, ringColor, style }) {
       </AppText>
     </View>
   );
-}
+});
 
 /** Overlapping avatars of one or two `people`, each `{ displayLabel, role }`. */
 export function AvatarPair({ people, size = 38, ringColor = 'onGradient' }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -11,12 +12,24 @@ import { Touchable } from './Touchable';
 const SIGNAL_GLYPHS = { green: 'check-bold', yellow: 'alert', red: 'close-thick' };
 const CROSS_FADE = { transitionProperty: 'backgroundColor', transitionDuration: durations.fade };
 
+const SignalEmblem = memo(function SignalEmblem({ signal }) {
+  // The dark signal colors have sufficient contrast on the gradient in both themes.
+  const fill = { backgroundColor: darkColors[TONES[signal].color] };
+
+  return (
+    <View style={styles.emblem}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.halo, fill, CROSS_FADE]} />
+      <Animated.View style={[styles.disc, fill, CROSS_FADE]}>
+        <Icon name={SIGNAL_GLYPHS[signal]} size={26} color={darkColors.onPerson} />
+      </Animated.View>
+    </View>
+  );
+});
+
 /** The signal with its `message`, on the gradient. The whole row is one button for `onPress`. */
 export function SignalSummary({ signal, message, onPress }) {
   const { t } = useTranslation('common');
   const title = t(`signal.${signal}`);
-  // The dark signal colors have sufficient contrast on the gradient in both themes.
-  const fill = { backgroundColor: darkColors[TONES[signal].color] };
 
   return (
     <Touchable
@@ -26,12 +39,7 @@ export function SignalSummary({ signal, message, onPress }) {
       onPress={onPress}
       style={styles.summary}
     >
-      <View style={styles.emblem}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.halo, fill, CROSS_FADE]} />
-        <Animated.View style={[styles.disc, fill, CROSS_FADE]}>
-          <Icon name={SIGNAL_GLYPHS[signal]} size={26} color={darkColors.onPerson} />
-        </Animated.View>
-      </View>
+      <SignalEmblem signal={signal} />
       <View style={styles.text}>
         <AppText variant="titleLarge" color="onGradient">
           {title}

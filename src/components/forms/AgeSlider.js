@@ -2,26 +2,19 @@ import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { getAdjustableProps } from '../charts/adjustable';
 import { RetirementHeading } from '../charts/RetirementHeading';
+import { useMeasuredWidth } from '../charts/useMeasuredWidth';
 import { AppText } from '../common/AppText';
 import { useHaptics } from '../theme/haptics';
-import { AgeSliderTrack, SLIDER_AGES } from './AgeSliderTrack';
-
-function renderEndLabel(age) {
-  return (
-    <AppText variant="caption" color="textSecondary" isNumeric>
-      {age}
-    </AppText>
-  );
-}
+import { AgeSliderTrack } from './AgeSliderTrack';
+import { SLIDER_AGES, useSliderGesture } from './useSliderGesture';
 
 /**
  * Retirement-age slider from 50 to 75 that stops at `minimumAge`. With `name` it has a heading
  * that shows `value` and `year`. `role` selects the person color. `onChange(age)` fires once per
- * whole year, `onSlidingStart()` when a drag begins, and `onSlidingComplete(age)` after any input.
+ * whole year, and `onSlidingComplete(age)` after any input.
  */
 export const AgeSlider = memo(function AgeSlider({
   value,
@@ -30,22 +23,29 @@ export const AgeSlider = memo(function AgeSlider({
   role = 'owner',
   year,
   onChange,
-  onSlidingStart,
   onSlidingComplete,
 }) {
   const { t } = useTranslation('charts');
   const haptics = useHaptics();
   const { color } = TONES[role];
-  const lowestAge = Math.min(Math.max(minimumAge, SLIDER_AGES.min), SLIDER_AGES.max);
+  const [width, handleLayout] = useMeasuredWidth();
+  const testID = `age-slider-${role}`;
 
   const handleStep = useCallback(
     (age) => {
-      if (age < minimumAge) return;
       haptics.playSelection();
       onChange(age);
     },
-    [haptics, minimumAge, onChange],
+    [haptics, onChange],
   );
+  const { gesture, thumbAge } = useSliderGesture({
+    value,
+    minimumAge,
+    width,
+    onStep: handleStep,
+    onEnd: onSlidingComplete,
+    testID,
+  });
 
   const accessibilityProps = getAdjustableProps({
     label: name ? t('slider.namedLabel', { name }) : t('slider.label'),
@@ -72,24 +72,18 @@ export const AgeSlider = memo(function AgeSlider({
           </AppText>
         </RetirementHeading>
       )}
-      <View style={styles.trackRow}>
-        {renderEndLabel(SLIDER_AGES.min)}
-        <AgeSliderTrack
-          testID={`age-slider-${role}`}
-          value={value}
-          lowestAge={lowestAge}
-          color={color}
-          onStep={handleStep}
-          onStart={onSlidingStart}
-          onEnd={onSlidingComplete}
-        />
-        {renderEndLabel(SLIDER_AGES.max)}
-      </View>
+      <AgeSliderTrack
+        testID={testID}
+        gesture={gesture}
+        thumbAge={thumbAge}
+        width={width}
+        color={color}
+        onLayout={handleLayout}
+      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   year: { marginLeft: 'auto', flexShrink: 0 },
-  trackRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

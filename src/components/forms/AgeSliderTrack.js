@@ -1,154 +1,97 @@
-import { useEffect, useMemo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { durations, radii, shadows, sizes } from '../../constants/theme';
-import { createHorizontalPan } from '../charts/adjustable';
-import { useMeasuredWidth } from '../charts/useMeasuredWidth';
+import { radii, shadows, sizes, spacing } from '../../constants/theme';
+import { AppText } from '../common/AppText';
 import { useAppTheme } from '../theme/useAppTheme';
+import { getThumbCenter, SLIDER_AGES } from './useSliderGesture';
 
-export const SLIDER_AGES = { min: 50, max: 75 };
-
-const AGE_SPAN = SLIDER_AGES.max - SLIDER_AGES.min;
 const TICK_AGES = [55, 60, 65, 70];
 const THUMB_RADIUS = sizes.sliderThumb / 2;
 const RAIL_HEIGHT = 6;
 const TICK_SIZE = 3;
 
-/** Returns the distance in points from the first thumb position to that of `age`. */
-function getOffset(age, travel) {
-  'worklet';
-  return clamp((age - SLIDER_AGES.min) / AGE_SPAN, 0, 1) * travel;
+function renderTicks(width, backgroundColor) {
+  return TICK_AGES.map((age) => (
+    <View key={age} style={[styles.tick, { left: getThumbCenter(age, width), backgroundColor }]} />
+  ));
 }
 
-/**
- * Rail, thumb and gestures of `AgeSlider`. The thumb follows the finger on the UI thread, and
- * `onStep(age)` runs on the JavaScript thread each time the nearest whole year changes.
- */
-export function AgeSliderTrack({ value, lowestAge, color, onStep, onStart, onEnd, testID }) {
-  const { colors } = useAppTheme();
-  const [width, handleLayout] = useMeasuredWidth();
-  const [isSliding, setIsSliding] = useState(false);
-  const thumbAge = useSharedValue(value);
-  const reportedAge = useSharedValue(value);
-  const travel = Math.max(width - sizes.sliderThumb, 1);
-
-  useEffect(() => {
-    if (isSliding) return;
-    reportedAge.set(value);
-    thumbAge.set(withTiming(value, { duration: durations.press }));
-  }, [isSliding, reportedAge, thumbAge, value]);
-
-  const gesture = useMemo(() => {
-    const startSliding = () => {
-      setIsSliding(true);
-      onStart?.();
-    };
-    const endSliding = (age) => {
-      setIsSliding(false);
-      onEnd?.(age);
-    };
-    const getAgeAt = (x) => {
-      'worklet';
-      const age = SLIDER_AGES.min + ((x - THUMB_RADIUS) / travel) * AGE_SPAN;
-      return clamp(age, lowestAge, SLIDER_AGES.max);
-    };
-    const reportAge = (age) => {
-      'worklet';
-      if (Math.round(age) === reportedAge.get()) return;
-      reportedAge.set(Math.round(age));
-      scheduleOnRN(onStep, Math.round(age));
-    };
-
-    const pan = createHorizontalPan()
-      .withTestId(`${testID}-pan`)
-      .onStart(() => {
-        'worklet';
-        scheduleOnRN(startSliding);
-      })
-      .onUpdate(({ x }) => {
-        'worklet';
-        thumbAge.set(getAgeAt(x));
-        reportAge(getAgeAt(x));
-      })
-      .onEnd(() => {
-        'worklet';
-        scheduleOnRN(endSliding, reportedAge.get());
-      });
-    const tap = Gesture.Tap()
-      .withTestId(`${testID}-tap`)
-      .onStart(({ x }) => {
-        'worklet';
-        reportAge(getAgeAt(x));
-        scheduleOnRN(endSliding, reportedAge.get());
-      });
-    return Gesture.Race(pan, tap);
-  }, [lowestAge, onEnd, onStart, onStep, reportedAge, testID, thumbAge, travel]);
-
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: getOffset(thumbAge.get(), travel) }],
-  }));
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: getOffset(thumbAge.get(), travel) + THUMB_RADIUS - width }],
-  }));
-
+function renderEndLabel(age) {
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID={testID} collapsable={false} onLayout={handleLayout} style={styles.track}>
-        <View style={[styles.rail, { backgroundColor: colors.divider }]}>
-          {width > 0 && (
-            <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
-          )}
-          {TICK_AGES.map((age) => (
-            <View
-              key={age}
-              style={[
-                styles.tick,
-                {
-                  left: getOffset(age, travel) + THUMB_RADIUS - TICK_SIZE / 2,
-                  backgroundColor: age <= value ? colors.surface : colors.outline,
-                },
-              ]}
-            />
-          ))}
-        </View>
-        {width > 0 && (
-          <Animated.View
-            style={[
-              styles.thumb,
-              { backgroundColor: colors[color], borderColor: colors.onGradient },
-              thumbStyle,
-            ]}
-          />
-        )}
-      </View>
-    </GestureDetector>
+    <AppText variant="caption" color="textSecondary" isNumeric>
+      {age}
+    </AppText>
   );
 }
 
+/** The drawing of `AgeSlider`. It follows the shared value `thumbAge`, so a drag never renders it. */
+export const AgeSliderTrack = memo(function AgeSliderTrack({
+  gesture,
+  thumbAge,
+  width,
+  color,
+  onLayout,
+  testID,
+}) {
+  const { colors } = useAppTheme();
+  const fillColor = { backgroundColor: colors[color] };
+  const fillStyle = useAnimatedStyle(() => ({ width: getThumbCenter(thumbAge.get(), width) }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: getThumbCenter(thumbAge.get(), width) - THUMB_RADIUS }],
+  }));
+
+  return (
+    <View style={styles.row}>
+      {renderEndLabel(SLIDER_AGES.min)}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          testID={testID}
+          collapsable={false}
+          onLayout={onLayout}
+          style={[styles.track, width === 0 && styles.unmeasured]}
+        >
+          <View style={[styles.rail, { backgroundColor: colors.divider }]}>
+            {renderTicks(width, colors.outline)}
+            <Animated.View style={[styles.rail, fillColor, fillStyle]}>
+              {renderTicks(width, colors.surface)}
+            </Animated.View>
+          </View>
+          <Animated.View
+            style={[styles.thumb, fillColor, { borderColor: colors.onGradient }, thumbStyle]}
+          />
+        </View>
+      </GestureDetector>
+      {renderEndLabel(SLIDER_AGES.max)}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   track: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+  unmeasured: { opacity: 0 },
   rail: {
     height: RAIL_HEIGHT,
     borderRadius: radii.full,
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  fill: { height: RAIL_HEIGHT },
-  tick: { position: 'absolute', width: TICK_SIZE, height: TICK_SIZE, borderRadius: radii.full },
+  tick: {
+    position: 'absolute',
+    width: TICK_SIZE,
+    height: TICK_SIZE,
+    marginLeft: -TICK_SIZE / 2,
+    borderRadius: radii.full,
+  },
   thumb: {
+    ...shadows.control,
     position: 'absolute',
     width: sizes.sliderThumb,
     height: sizes.sliderThumb,
     borderRadius: THUMB_RADIUS,
     borderWidth: 5,
-    ...shadows.control,
   },
 });

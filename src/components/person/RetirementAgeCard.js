@@ -8,7 +8,7 @@ import { getDefaultRetireAge, getYearAtAge } from '../../utils/personForm';
 import { Card } from '../common';
 import { FieldMessage, Stepper, useField } from '../forms';
 import { AgeSlider } from '../forms/AgeSlider';
-import { SLIDER_AGES } from '../forms/AgeSliderTrack';
+import { SLIDER_AGES } from '../forms/useSliderGesture';
 import { RetirementFields, useCurrentAge } from './personFields';
 
 function RetirementAgePicker({ today, role }) {

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { ChartLegend } from '../../components/charts';
 import { spacing } from '../../constants/theme';
@@ -9,8 +11,17 @@ import { truncateText } from '../../utils/truncateText';
 
 const MAX_SCENARIO_NAME_LENGTH = 20;
 
+function arePropsEqual({ markerRoles, ...props }, { markerRoles: nextRoles, ...nextProps }) {
+  return shallowEqual(markerRoles, nextRoles) && shallowEqual(props, nextProps);
+}
+
 /** `baselinePoint` is the dashed line's selected point, if any. */
-export function CurveLegend({ scenarioName, baselinePoint, markers, onExplain }) {
+export const CurveLegend = memo(function CurveLegend({
+  scenarioName,
+  baselinePoint,
+  markerRoles,
+  onExplain,
+}) {
   const { t } = useTranslation('dashboard');
   const items = [
     { shape: 'line', label: truncateText(scenarioName, MAX_SCENARIO_NAME_LENGTH) },
@@ -21,15 +32,15 @@ export function CurveLegend({ scenarioName, baselinePoint, markers, onExplain })
       onPress: () =>
         onExplain({ figure: 'netWorth', year: baselinePoint.year, source: 'baseline' }),
     },
-    markers.length > 0 && {
+    markerRoles.length > 0 && {
       shape: 'dot',
       label: t('curve.retires'),
-      colors: markers.map(({ role }) => TONES[role].color),
+      colors: markerRoles.map((role) => TONES[role].color),
     },
   ];
 
   return <ChartLegend items={items.filter(Boolean)} style={styles.legend} />;
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   legend: { justifyContent: 'space-between', columnGap: spacing.sm },

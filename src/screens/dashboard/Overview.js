@@ -15,18 +15,17 @@ import { CurveCard } from './CurveCard';
 import { CurveLegend } from './CurveLegend';
 import { CurveNotices } from './CurveNotices';
 import { useLivePlan } from './LivePlan';
-import { RetirementAgesCard } from './RetirementAgesCard';
 import { useIsNarrow } from './useIsNarrow';
 
 const MAX_HEIGHT = 640;
 const SHORT_WINDOW_HEIGHT = 720;
 
 /**
- * The curve and the sliders, below an optional `header`, sized to be visible without scrolling. In
+ * The curve between an optional `header` and the sliders in `children`, sized to be visible without scrolling. In
  * a short window the legend and notices follow the sliders. `baselineProjection` is drawn dashed
  * unless it is the projection shown.
  */
-export function Overview({ header, baselineProjection, onExplain }) {
+export function Overview({ header, baselineProjection, onExplain, children }) {
   const { t } = useTranslation('dashboard');
   const { plan, projection, isDragging } = useLivePlan();
   const dollarMode = useSelector(selectDollarMode);
@@ -48,7 +47,7 @@ export function Overview({ header, baselineProjection, onExplain }) {
       <CurveLegend
         scenarioName={plan.scenario.name}
         baselinePoint={findPoint(baselinePoints, selectedPoint.year)}
-        markers={markers}
+        markerRoles={markers.map(({ role }) => role)}
         onExplain={onExplain}
       />
       {isNarrow && <DollarModeToggle />}
@@ -73,7 +72,7 @@ export function Overview({ header, baselineProjection, onExplain }) {
         >
           {!isShort && details}
         </CurveCard>
-        <RetirementAgesCard />
+        {children}
       </View>
       {isShort && <Card>{details}</Card>}
     </>

@@ -20,6 +20,7 @@ import { LivePlanProvider } from './LivePlan';
 import { LiveSignalBadge, LiveSignalSummary } from './LiveSignal';
 import { Overview } from './Overview';
 import { ExitPreviewButton, PartnerPreviewCard, PartnerPreviewNotice } from './PartnerPreview';
+import { RetirementAgesCard } from './RetirementAgesCard';
 import { SetupChecklist } from './SetupChecklist';
 import { TaxYearNote } from './TaxYearNote';
 
@@ -52,7 +53,9 @@ export function PlanDashboard({ plan, projection, isPreview }) {
           header={isPreview && <PartnerPreviewNotice />}
           baselineProjection={baseline.projection}
           onExplain={openExplanation}
-        />
+        >
+          <RetirementAgesCard plan={plan} />
+        </Overview>
         <KeyFigures plan={plan} projection={projection} onExplain={openExplanation} />
         {isPreview ? (
           <Card padding="rows" title={t('preview.accounts', { name: partner.displayLabel })}>

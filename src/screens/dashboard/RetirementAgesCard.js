@@ -12,8 +12,10 @@ import { selectHasDraftRetireAges } from '../../store';
 import { useLivePlan } from './LivePlan';
 import { UnsavedAgesBar } from './UnsavedAgesBar';
 
-function PersonSlider({ person: { id, displayLabel, role }, adjustable }) {
-  const { previewAge, commitAge } = useLivePlan();
+function PersonSlider({ person, minimumAge }) {
+  const { id, displayLabel, role } = person;
+  const { plan, previewAge, commitAge } = useLivePlan();
+  const { retireAge, retirementYear } = resolvePerson(person, plan);
   const handleChange = useCallback((age) => previewAge(id, age), [id, previewAge]);
   const handleComplete = useCallback((age) => commitAge(id, age), [id, commitAge]);
 
@@ -22,9 +24,9 @@ function PersonSlider({ person: { id, displayLabel, role }, adjustable }) {
       <AgeSlider
         name={displayLabel}
         role={role}
-        value={adjustable.retireAge}
-        year={adjustable.retirementYear}
-        minimumAge={adjustable.minimumAge}
+        value={retireAge}
+        year={retirementYear}
+        minimumAge={minimumAge}
         onChange={handleChange}
         onSlidingComplete={handleComplete}
       />
@@ -46,17 +48,16 @@ function FixedAgeRow({ person, plan }) {
   );
 }
 
-export function RetirementAgesCard() {
+export function RetirementAgesCard({ plan }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const { plan } = useLivePlan();
   const hasDraft = useSelector(selectHasDraftRetireAges);
   const adjustablePeople = listAdjustablePeople(plan);
 
   function renderPerson(person) {
     const adjustable = adjustablePeople.find(({ id }) => id === person.id);
     if (!adjustable) return <FixedAgeRow key={person.id} person={person} plan={plan} />;
-    return <PersonSlider key={person.id} person={person} adjustable={adjustable} />;
+    return <PersonSlider key={person.id} person={person} minimumAge={adjustable.minimumAge} />;
   }
 
   return (

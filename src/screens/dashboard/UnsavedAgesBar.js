@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,7 +8,7 @@ import { useSaveActiveScenario } from '../../hooks/useSaveActiveScenario';
 import { resetDraftRetireAges, saveDraftRetireAges, selectActiveScenario } from '../../store';
 
 /** Save and Reset for the unsaved slider positions. A partner's scenario is saved as a copy. */
-export const UnsavedAgesBar = memo(function UnsavedAgesBar() {
+export function UnsavedAgesBar() {
   const { t } = useTranslation('dashboard');
   const dispatch = useDispatch();
   const saveActiveScenario = useSaveActiveScenario();
@@ -30,7 +29,7 @@ export const UnsavedAgesBar = memo(function UnsavedAgesBar() {
       <Button isCompact label={t('common:actions.save')} onPress={saveAges} style={styles.save} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
+import { pressButton } from '../../../../dev/jest/userActions';
 import { seedCouple, seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
@@ -21,10 +22,6 @@ function findSlider(name) {
 
 async function stepSlider(name, actionName) {
   fireEvent(await findSlider(name), 'accessibilityAction', { nativeEvent: { actionName } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Dashboard', () => {

@@ -1,4 +1,4 @@
-import { createSimulation, SIGNAL_EXTRA_YEAR_COUNT, simulateYear } from './simulation';
+import { createSimulation, findDepletionAfterEnd, simulateYear } from './simulation';
 
 const RESERVE_SPENDING_MULTIPLE = 2;
 
@@ -11,14 +11,6 @@ const SIGNAL_BY_REASON = {
 
 export function getTotalTax(row) {
   return row.fedTax + (row.stateTax ?? 0) + row.penalty;
-}
-
-function findDepletionAfterEnd(simulation) {
-  const { endYear } = simulation.timeline;
-  for (let year = endYear + 1; year <= endYear + SIGNAL_EXTRA_YEAR_COUNT; year += 1) {
-    if (simulateYear(simulation, year).shortfall > 0) return year;
-  }
-  return null;
 }
 
 function getSignalReason(simulation, lastRow, depletionYear) {

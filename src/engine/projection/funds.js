@@ -137,10 +137,12 @@ export function updateWithdrawalIncome(funds, holders, income) {
 export function applyRothWithdrawals(funds, holders) {
   for (let index = 0; index < holders.length; index += 1) {
     const holder = holders[index];
-    const amount =
-      holder.roth * funds.roth.drawnShare +
-      holder.recentConversions * funds.recentConversions.drawnShare +
-      holder.rothEarnings * funds.rothEarnings.drawnShare;
+    let amount = holder.roth * funds.roth.drawnShare;
+    if (funds.isPastPenaltyFree) {
+      amount +=
+        holder.recentConversions * funds.recentConversions.drawnShare +
+        holder.rothEarnings * funds.rothEarnings.drawnShare;
+    }
     holder.rothAccounts.drawnShare = amount === 0 ? 0 : Math.min(1, amount / holder.rothBalance);
     if (amount > 0) recordRothWithdrawal(holder, amount);
   }

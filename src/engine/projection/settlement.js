@@ -56,8 +56,12 @@ function getSurplus({ deficit }) {
   return deficit < -DEFICIT_TOLERANCE ? -deficit : 0;
 }
 
+export function getShortfall({ deficit }) {
+  return deficit > DEFICIT_TOLERANCE ? deficit : 0;
+}
+
 /** Applies `outcome` to the accounts, and returns the withdrawals by account type. */
-function settleYear(simulation, context, outcome) {
+export function settleYear(simulation, context, outcome) {
   const { accounts, surplusAccount, funds, holders, getRules } = simulation;
   applyRothWithdrawals(funds, holders);
   const withdrawals = applyWithdrawals(accounts);
@@ -117,7 +121,7 @@ export function closeYear(simulation, context, outcome) {
     extraTax: outcome.extraTax,
     penalty: outcome.penalty,
     need: outcome.need,
-    shortfall: outcome.deficit > DEFICIT_TOLERANCE ? outcome.deficit : 0,
+    shortfall: getShortfall(outcome),
     magi: outcome.magi,
     marketplacePremium,
     subsidy: marketplacePremium - outcome.marketplaceCost,

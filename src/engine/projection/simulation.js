@@ -5,14 +5,14 @@ import { resolveAssumptions } from './assumptions';
 import { createCashFlows } from './cashFlows';
 import { createFunds } from './funds';
 import { createHolder, inheritRothHistory } from './holders';
-import { closeYear, summarizeAccounts } from './settlement';
+import { closeYear, getShortfall, settleYear, summarizeAccounts } from './settlement';
 import { createTimeline } from './timeline';
 import { findWithdrawal } from './withdrawal';
 import { openYear } from './yearContext';
 import { getRulesReader } from './yearRules';
 
 /** How many years past the plan's end are projected for the signal. */
-export const SIGNAL_EXTRA_YEAR_COUNT = 5;
+const SIGNAL_EXTRA_YEAR_COUNT = 5;
 
 export function createSimulation(plan) {
   const assumptions = resolveAssumptions(plan);
@@ -64,6 +64,19 @@ export function simulateYear(simulation, year) {
   const row = closeYear(simulation, context, findWithdrawal(context));
   if (year === simulation.timeline.firstDeath?.year) transferToSurvivor(simulation);
   return row;
+}
+
+/** Projects the extra years after the plan's last row, and returns the first with a shortfall. */
+export function findDepletionAfterEnd(simulation) {
+  const { endYear, firstDeath } = simulation.timeline;
+  for (let year = endYear + 1; year <= endYear + SIGNAL_EXTRA_YEAR_COUNT; year += 1) {
+    const context = openYear(simulation, year);
+    const outcome = findWithdrawal(context);
+    if (getShortfall(outcome) > 0) return year;
+    settleYear(simulation, context, outcome);
+    if (year === firstDeath?.year) transferToSurvivor(simulation);
+  }
+  return null;
 }
 
 /** Returns a simulation of `plan` in which `year` is the next one to project. */

@@ -26,11 +26,13 @@ function drawPastPenaltyFree(funds, amount, fillLimit) {
   drawFrom(funds.hsa, rest);
 }
 
+/** Sets each source's `drawnShare` for a withdrawal of `amount` beyond the RMDs. */
 export function allocateConventional(funds, amount) {
   let rest = drawFrom(funds.other, amount);
   rest = drawFrom(funds.taxable, rest);
   rest = drawFrom(funds.traditional, rest);
-  drawPastPenaltyFree(funds, drawFrom(funds.roth, rest), Infinity);
+  rest = drawFrom(funds.roth, rest);
+  drawPastPenaltyFree(funds, rest, Infinity);
 }
 
 /**
@@ -46,7 +48,8 @@ function getSubsidizedFill({ other, taxable, unrealizedGains }, amount, subsidyR
   return Math.max(Math.min(subsidyRoom, fillWithPartialSale), fillWithFullSale);
 }
 
-function allocateBracketFill(funds, amount, { bracketRoom, subsidyRoom }) {
+/** Like `allocateConventional`, but traditional money that fits in both rooms comes first. */
+export function allocateBracketFill(funds, amount, { bracketRoom, subsidyRoom }) {
   const { traditional } = funds;
   const subsidizedFill = getSubsidizedFill(funds, amount, subsidyRoom);
   const fill = Math.min(amount, traditional.balance, bracketRoom, subsidizedFill);
@@ -55,12 +58,6 @@ function allocateBracketFill(funds, amount, { bracketRoom, subsidyRoom }) {
   rest = drawFrom(funds.roth, rest);
   rest = drawFrom(traditional, fill + rest);
   drawPastPenaltyFree(funds, rest, Math.max(0, bracketRoom - traditional.balance));
-}
-
-/** Sets each source's `drawnShare` for a withdrawal of `amount` beyond the RMDs. */
-export function allocateWithdrawal({ funds, isFilling, openingRooms }, amount) {
-  if (isFilling) allocateBracketFill(funds, amount, openingRooms);
-  else allocateConventional(funds, amount);
 }
 
 /** Returns a withdrawal up to which a capped fill or conversion can absorb the realized gains. */

@@ -2,7 +2,12 @@ import { calculateCoverageSubsidy } from '../health/subsidy';
 import { calculateTaxes } from '../tax';
 import { updateWithdrawalIncome } from './funds';
 import { DEFICIT_TOLERANCE, solveWithdrawal } from './solver';
-import { allocateConversion, allocateWithdrawal, getSubsidizedMaximum } from './strategies';
+import {
+  allocateBracketFill,
+  allocateConventional,
+  allocateConversion,
+  getSubsidizedMaximum,
+} from './strategies';
 
 export const EARLY_WITHDRAWAL_PENALTY_RATE = 0.1;
 const MAX_EXTRAPOLATION_COUNT = 20;
@@ -10,7 +15,7 @@ const MAX_EXTRAPOLATION_COUNT = 20;
 /** A MAGI under the subsidy's floor is priced as if at the floor. */
 function getMarketplaceCost({ coverage, rules: { health } }, magi) {
   const subsidy = calculateCoverageSubsidy(health, coverage, Math.max(magi, health.subsidyFloor));
-  return Math.max(0, coverage.premium - subsidy);
+  return subsidy < coverage.premium ? coverage.premium - subsidy : 0;
 }
 
 /** While nobody is retired, pay is assumed to cover the living costs. */
@@ -29,7 +34,8 @@ function getUncoveredCosts(context, livingCosts) {
  */
 export function evaluateWithdrawal(context, amount) {
   const { funds, holders, income, rules } = context;
-  allocateWithdrawal(context, amount);
+  if (context.isFilling) allocateBracketFill(funds, amount, context.openingRooms);
+  else allocateConventional(funds, amount);
   updateWithdrawalIncome(funds, holders, income);
   const conversion = context.isConverting ? allocateConversion(context) : null;
 

@@ -45,7 +45,7 @@ test('the editor and its dialogs', async ({ openPhone }) => {
   const page = await openAccounts(openPhone, owner);
   await pressButton(page, 'Long-term Roth');
   await pressRadio(page, 'Full detail');
-  await captureScreen(page, 'accounts-editor-raise', { fullHeight: 1000 });
+  await captureScreen(page, 'accounts-editor-raise', { fullHeight: 1080 });
   await pressButton(page, 'Save and share full detail');
   await captureScreen(page, 'accounts-confirm-raise');
   await confirmDialog(page, 'Cancel');

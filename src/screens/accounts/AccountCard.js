@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Divider, IconContainer, PersonAvatar } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 import { formatCurrency } from '../../utils/format';
 import { AlignedAmount } from './RowParts';
 
 /** A card of account rows. Without `person` its heading shows a warning icon; `total` may be null. */
 export function AccountCard({ person, title, hint, total = null, children }) {
+  const isNarrow = useNarrowLayout();
+
   return (
     <Card padding="rows">
       <View style={styles.heading}>
@@ -17,7 +20,11 @@ export function AccountCard({ person, title, hint, total = null, children }) {
             ) : (
               <IconContainer name="alert-outline" tone="yellow" size={26} isRound />
             )}
-            <AppText role="heading" variant="titleMedium" style={styles.title}>
+            <AppText
+              role="heading"
+              variant={isNarrow ? 'titleSmall' : 'titleMedium'}
+              style={styles.title}
+            >
               {title}
             </AppText>
           </View>

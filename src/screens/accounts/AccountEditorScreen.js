@@ -125,7 +125,7 @@ function AccountForm({ account, accounts, defaultReturnPct, onClose }) {
       submitLabel={t(`editor.save.${raise}`)}
       onSubmit={submitForm}
     >
-      <AccountFields type={values.type} defaultReturnPct={defaultReturnPct} />
+      <AccountFields type={values.type} />
       <VisibilityCard
         level={draft.visibility}
         savedLevel={savedLevel}

@@ -10,17 +10,16 @@ import {
   TextField,
 } from '../../components/forms';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
-import { formatPercent } from '../../utils/format';
 import { useHolderField } from './useHolders';
 
 /** The fields that apply to the account `type`. */
-export function AccountFields({ type, defaultReturnPct }) {
+export function AccountFields({ type }) {
   const { t } = useTranslation('accounts');
   const holderField = useHolderField({ isJointAllowed: JOINT_ACCOUNT_TYPES.includes(type) });
   const getFieldProps = (name) => ({ name, label: t(`fields.${name}`) });
-  const getHintedFieldProps = (name, hintValues) => ({
+  const getHintedFieldProps = (name) => ({
     ...getFieldProps(name),
-    hint: t(`fields.${name}Hint`, hintValues),
+    hint: t(`fields.${name}Hint`),
   });
   const typeOptions = ACCOUNT_TYPES.map((value) => ({
     value,
@@ -39,10 +38,7 @@ export function AccountFields({ type, defaultReturnPct }) {
       </FieldRow>
       <FieldRow>
         <CurrencyField {...getHintedFieldProps('annualContribution')} />
-        <PercentField
-          {...getHintedFieldProps('returnPct', { rate: formatPercent(defaultReturnPct) })}
-          isSigned
-        />
+        <PercentField {...getHintedFieldProps('returnPct')} isSigned />
       </FieldRow>
       {type === 'k401' && <PercentField {...getHintedFieldProps('matchPct')} />}
       {type === 'taxable' && <CurrencyField {...getHintedFieldProps('costBasis')} />}

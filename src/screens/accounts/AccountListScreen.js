@@ -11,6 +11,7 @@ import {
   ListRow,
   Screen,
 } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 import {
   selectCashFlows,
@@ -30,9 +31,16 @@ import { useCountLimit } from './useCountLimit';
 import { useViewer } from './useViewer';
 
 function HouseholdTotal({ accounts, label }) {
+  const isNarrow = useNarrowLayout();
+
   return (
     <View accessible style={styles.total}>
-      <AppText variant="titleLarge" color="onGradient" isNumeric maxFontSizeMultiplier={1.1}>
+      <AppText
+        variant={isNarrow ? 'titleMedium' : 'titleLarge'}
+        color="onGradient"
+        isNumeric
+        maxFontSizeMultiplier={1.1}
+      >
         {formatCurrency(sumBalances(accounts))}
       </AppText>
       <AppText variant="caption" color="onGradientSecondary" maxFontSizeMultiplier={1.4}>

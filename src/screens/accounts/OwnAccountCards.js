@@ -3,13 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import {
-  DividedList,
-  ListRow,
-  Notice,
-  PendingBadge,
-  VisibilityBadge,
-} from '../../components/common';
+import { Notice, PendingBadge, VisibilityBadge } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
 import {
   selectCurrentPerson,
@@ -22,7 +16,7 @@ import {
 import { formatCurrency } from '../../utils/format';
 import { AccountCard } from './AccountCard';
 import { groupOwnAccounts, sumBalances } from './accountGroups';
-import { RowTags } from './RowParts';
+import { RecordList, RecordRow, RowTags } from './RowParts';
 
 const OwnAccountRow = memo(function OwnAccountRow({ account, tone }) {
   const { t } = useTranslation('accounts');
@@ -30,7 +24,7 @@ const OwnAccountRow = memo(function OwnAccountRow({ account, tone }) {
   const isPending = useSelector((state) => selectPendingRecordIds(state).includes(account.id));
 
   return (
-    <ListRow
+    <RecordRow
       icon={ACCOUNT_TYPE_ICONS[account.type]}
       tone={tone}
       title={account.name}
@@ -41,7 +35,7 @@ const OwnAccountRow = memo(function OwnAccountRow({ account, tone }) {
         <VisibilityBadge visibility={account.visibility} />
         {isPending && <PendingBadge />}
       </RowTags>
-    </ListRow>
+    </RecordRow>
   );
 });
 
@@ -50,11 +44,11 @@ function GroupCard({ accounts, person, ...cardProps }) {
 
   return (
     <AccountCard person={person} total={person && sumBalances(accounts)} {...cardProps}>
-      <DividedList>
+      <RecordList>
         {accounts.map((account) => (
           <OwnAccountRow key={account.id} account={account} tone={person?.role ?? 'neutral'} />
         ))}
-      </DividedList>
+      </RecordList>
     </AccountCard>
   );
 }

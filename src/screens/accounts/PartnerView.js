@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { DividedList, ListRow, VisibilityBadge } from '../../components/common';
+import { VisibilityBadge } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
 import { selectOwnAccountsAsShared } from '../../store';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
-import { AlignedAmount, RowTags } from './RowParts';
+import { AlignedAmount, RecordList, RecordRow, RowTags } from './RowParts';
 import { useHolders } from './useHolders';
 
 function FullAccountRow({ account, role, holderCaption, onOpen }) {
@@ -16,7 +16,7 @@ function FullAccountRow({ account, role, holderCaption, onOpen }) {
     t('common:period.perYear', { amount: `+${formatAmount(annualContribution)}` });
 
   return (
-    <ListRow
+    <RecordRow
       icon={ACCOUNT_TYPE_ICONS[type]}
       tone={role}
       title={name}
@@ -37,7 +37,7 @@ function FullAccountRow({ account, role, holderCaption, onOpen }) {
           ]}
         />
       )}
-    </ListRow>
+    </RecordRow>
   );
 }
 
@@ -51,7 +51,7 @@ export function OtherAssetsRow({ balance, onExplain }) {
   const { t } = useTranslation('accounts');
 
   return (
-    <ListRow
+    <RecordRow
       icon="dots-horizontal"
       tone="neutral"
       title={t('shared.otherAssets')}
@@ -60,7 +60,7 @@ export function OtherAssetsRow({ balance, onExplain }) {
       {...getAmountProps(balance, { isAligned: Boolean(onExplain), icon: 'information-outline' })}
     >
       <RowTags captions={[t('shared.otherAssetsHint')]} />
-    </ListRow>
+    </RecordRow>
   );
 }
 
@@ -82,17 +82,17 @@ export function SharedAccountRows({
 
   if (hasHiddenAssets) {
     return (
-      <ListRow icon="eye-off-outline" tone="neutral" title={t('shared.hiddenAssets')}>
+      <RecordRow icon="eye-off-outline" tone="neutral" title={t('shared.hiddenAssets')}>
         <RowTags captions={[t('shared.hiddenAssetsHint')]} />
-      </ListRow>
+      </RecordRow>
     );
   }
   if (fullAccounts.length + totalOnlyAccounts.length === 0 && otherAssetsBalance === null) {
-    return <ListRow icon="wallet-outline" tone="neutral" title={emptyMessage} />;
+    return <RecordRow icon="wallet-outline" tone="neutral" title={emptyMessage} />;
   }
 
   return (
-    <DividedList>
+    <RecordList>
       {fullAccounts.map((account) => (
         <FullAccountRow
           key={account.id}
@@ -103,7 +103,7 @@ export function SharedAccountRows({
         />
       ))}
       {totalOnlyAccounts.map((account) => (
-        <ListRow
+        <RecordRow
           key={account.id}
           icon={ACCOUNT_TYPE_ICONS[account.type]}
           tone={owner.role}
@@ -113,12 +113,12 @@ export function SharedAccountRows({
           <RowTags captions={[getHolderCaption(account)]}>
             <VisibilityBadge visibility="total" />
           </RowTags>
-        </ListRow>
+        </RecordRow>
       ))}
       {otherAssetsBalance !== null && (
         <OtherAssetsRow balance={otherAssetsBalance} onExplain={onExplainOtherAssets} />
       )}
-    </DividedList>
+    </RecordList>
   );
 }
 

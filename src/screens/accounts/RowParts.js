@@ -1,9 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon } from '../../components/common';
+import { AppText, DividedList, Icon, ListRow } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 
 const ACCESSORY_SIZE = 18;
+
+/** A `ListRow` that omits its icon on a narrow phone, so that the amount stays beside the title. */
+export function RecordRow({ icon, ...rowProps }) {
+  return <ListRow icon={useNarrowLayout() ? undefined : icon} {...rowProps} />;
+}
+
+/** A `DividedList` of `RecordRow` children. */
+export function RecordList({ children }) {
+  return <DividedList inset={useNarrowLayout() ? 0 : undefined}>{children}</DividedList>;
+}
 
 /** The line below a row's title: badges as children, then the non-empty `captions`. */
 export function RowTags({ captions = [], children }) {

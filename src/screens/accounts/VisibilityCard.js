@@ -1,8 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Icon, InsetPanel, Notice, PersonAvatar } from '../../components/common';
+import {
+  AppText,
+  Card,
+  Icon,
+  InsetPanel,
+  Notice,
+  PersonAvatar,
+  useSnackbar,
+} from '../../components/common';
 import { useField } from '../../components/forms';
 import { useHaptics } from '../../components/theme/haptics';
 import { radii, spacing } from '../../constants/theme';
@@ -41,20 +48,19 @@ export function VisibilityCard({ level, savedLevel, preview, owner }) {
   const haptics = useHaptics();
   const { names, isSharing, notJoinedNote } = useViewer();
   const { onChange } = useField('visibility');
-  const [isRefused, setIsRefused] = useState(false);
+  const { showSnackbar } = useSnackbar();
   const { sharedAccounts, otherAssets } = preview;
   const isSumShown = sharedAccounts.otherAssetsBalance !== null;
   const title = t('visibility.title', names);
 
   function selectLevel(selectedLevel) {
     haptics.playSelection();
-    setIsRefused(false);
     onChange(selectedLevel);
   }
 
   function refuseLevel() {
     haptics.playWarning();
-    setIsRefused(true);
+    showSnackbar(describeRefusal({ reason: 'visibilityLowered' }));
   }
 
   return (
@@ -67,18 +73,11 @@ export function VisibilityCard({ level, savedLevel, preview, owner }) {
         onChange={selectLevel}
         onRefuse={refuseLevel}
       />
-      {isRefused && (
-        <Notice
-          tone="error"
-          title={describeRefusal({ reason: 'visibilityLowered' })}
-          message={t('visibility.loweredMessage')}
-        />
-      )}
       <AccountPreview sharedAccounts={sharedAccounts} owner={owner} />
       {isSumShown && otherAssets.revealedAccount && (
         <RevealedBalanceNotice account={otherAssets.revealedAccount} />
       )}
-      {level !== savedLevel && !isRefused && (
+      {level !== savedLevel && (
         <Notice
           tone="warning"
           title={t('visibility.raiseWarning')}

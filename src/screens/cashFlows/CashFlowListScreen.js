@@ -15,7 +15,7 @@ import {
 import { selectActiveProjection, selectCashFlows, selectCurrentPerson } from '../../store';
 import { useCountLimit } from '../accounts/useCountLimit';
 import { useViewer } from '../accounts/useViewer';
-import { CashFlowRow } from './CashFlowRow';
+import { CashFlowRow, YearAxis } from './CashFlowRow';
 import { getDirection } from './cashFlowTypes';
 import { LifetimeTotals } from './LifetimeTotals';
 import { TEMPLATES } from './templates';
@@ -31,12 +31,11 @@ function DirectionCard({ direction, cashFlows, projection }) {
   if (rows.length === 0) return null;
 
   return (
-    <Card padding="rows" title={t(`list.${direction}`)} headerRight={t('list.range', planYears)}>
-      <DividedList>
-        {rows.map((cashFlow) => (
-          <CashFlowRow key={cashFlow.id} cashFlow={cashFlow} planYears={planYears} />
-        ))}
-      </DividedList>
+    <Card padding="rows" title={t(`list.${direction}`)}>
+      {rows.map((cashFlow) => (
+        <CashFlowRow key={cashFlow.id} cashFlow={cashFlow} planYears={planYears} />
+      ))}
+      <YearAxis planYears={planYears} />
     </Card>
   );
 }

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { ListRow, PendingBadge, StatusBadge } from '../../components/common';
+import { AppText, PendingBadge, StatusBadge } from '../../components/common';
 import { useAppTheme } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { isHolderInPlan } from '../../engine';
 import { selectPendingRecordIds } from '../../store';
 import { formatCurrency } from '../../utils/format';
-import { RowTags } from '../accounts/RowParts';
+import { RecordRow, RowTags } from '../accounts/RowParts';
 import { useHolders } from '../accounts/useHolders';
 import { CASH_FLOW_TYPE_ICONS } from './cashFlowTypes';
 import { describePeriod, getDuration, getSpanFractions } from './period';
 
 const BAR_HEIGHT = 6;
-const TEXT_INSET = 52;
 
 /** Marks the years of `cashFlow` on a track that spans `planYears`. */
 function YearBar({ cashFlow, planYears, tone }) {
@@ -32,6 +31,19 @@ function YearBar({ cashFlow, planYears, tone }) {
           { backgroundColor: colors[TONES[tone].color] },
         ]}
       />
+    </View>
+  );
+}
+
+/** Labels the two ends of the tracks above it. */
+export function YearAxis({ planYears }) {
+  return (
+    <View aria-hidden style={styles.axis}>
+      {[planYears.startYear, planYears.endYear].map((year, index) => (
+        <AppText key={index} variant="labelSmall" color="textSecondary" isNumeric>
+          {year}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -52,7 +64,7 @@ export function CashFlowRow({ cashFlow, planYears }) {
 
   return (
     <View>
-      <ListRow
+      <RecordRow
         icon={CASH_FLOW_TYPE_ICONS[cashFlow.type]}
         tone={tone}
         title={cashFlow.name}
@@ -73,7 +85,7 @@ export function CashFlowRow({ cashFlow, planYears }) {
           )}
           {isPending && <PendingBadge />}
         </RowTags>
-      </ListRow>
+      </RecordRow>
       {isInPlan && <YearBar cashFlow={cashFlow} planYears={planYears} tone={tone} />}
     </View>
   );
@@ -82,9 +94,9 @@ export function CashFlowRow({ cashFlow, planYears }) {
 const styles = StyleSheet.create({
   track: {
     height: BAR_HEIGHT,
-    marginLeft: TEXT_INSET,
-    marginBottom: spacing.md,
+    marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingBottom: spacing.sm },
   bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: radii.full },
 });

@@ -1,6 +1,6 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import { dragSlider } from '../support/ageSlider';
+import { dragSlider, holdSlider } from '../support/ageSlider';
 import { captureScreen } from '../support/captureScreen';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
 
@@ -23,10 +23,23 @@ test('a couple', async ({ openPhone }) => {
   await dragSlider(page, { fromAge: 60, toAge: 54 });
   await captureScreen(page, 'dashboard-unsaved');
   await pressButton(page, 'Reset');
+  await holdSlider(page, { fromAge: 60, toAge: 70 });
+  await captureScreen(page, 'dashboard-dragging');
+  await page.mouse.up();
+  await pressButton(page, 'Reset');
   await getVisibleText(page, 'Explore your plan').scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-scrolled');
   await pressButton(page, 'See what Luis sees');
   await captureScreen(page, 'dashboard-preview', { fullHeight: 1700 });
+});
+
+test('a preview whose signal differs', async ({ openPhone }) => {
+  const accounts = [{ name: 'Inheritance', type: 'taxable', balance: 2_000_000 }];
+  const scenario = { name: 'Our plan', annualSpending: 130000 };
+  const { owner } = await seedCouple({ ...DANA, scenario, accounts }, LUIS);
+  const page = await openPhone({ user: owner });
+  await pressButton(page, 'See what Luis sees');
+  await captureScreen(page, 'dashboard-preview-different');
 });
 
 test('an empty plan', async ({ openPhone }) => {

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,54 +9,50 @@ import { usePlanNotices } from '../shared/usePlanNotices';
 
 const HIT_SLOP = { top: spacing.xs, bottom: spacing.md };
 
-/** The titles of the plan's notices, compact enough for the curve's card. A tap opens them in full. */
-export const CurveNotices = memo(function CurveNotices() {
-  const { t } = useTranslation('dashboard');
+/** The titles of the plan's notices, compact enough for the curve's card. */
+export const CurveNotices = memo(function CurveNotices({ onPress }) {
   const notices = usePlanNotices();
-  const [isOpen, setIsOpen] = useState(false);
   const hasWarning = notices.some(({ tone }) => tone === 'warning');
   const backgroundColor = useColor(hasWarning ? 'signalYellowContainer' : 'primaryContainer');
   if (notices.length === 0) return null;
 
-  const closeSheet = () => setIsOpen(false);
-  const withClosing = (action) => ({
-    ...action,
-    onPress: () => {
-      closeSheet();
-      action.onPress();
-    },
-  });
-
   return (
-    <>
-      <Touchable
-        feedback="fade"
-        hitSlop={HIT_SLOP}
-        onPress={() => setIsOpen(true)}
-        style={[styles.panel, { backgroundColor }]}
-      >
-        <View style={styles.titles}>
-          {notices.map(({ id, icon, title }) => (
-            <Hint
-              key={id}
-              icon={icon}
-              iconColor={hasWarning ? 'signalYellow' : 'primary'}
-              isCompact
-            >
-              {title}
-            </Hint>
-          ))}
-        </View>
-        <Icon name="chevron-right" size={18} />
-      </Touchable>
-      <BottomSheet isVisible={isOpen} title={t('notices.title')} onClose={closeSheet}>
-        {notices.map(({ id, action, ...notice }) => (
-          <Notice key={id} {...notice} action={withClosing(action)} />
+    <Touchable
+      feedback="fade"
+      hitSlop={HIT_SLOP}
+      onPress={onPress}
+      style={[styles.panel, { backgroundColor }]}
+    >
+      <View style={styles.titles}>
+        {notices.map(({ id, icon, title }) => (
+          <Hint key={id} icon={icon} iconColor={hasWarning ? 'signalYellow' : 'primary'} isCompact>
+            {title}
+          </Hint>
         ))}
-      </BottomSheet>
-    </>
+      </View>
+      <Icon name="chevron-right" size={18} />
+    </Touchable>
   );
 });
+
+/** The plan's notices in full. Each action closes the sheet before it navigates. */
+export function NoticesSheet({ onClose }) {
+  const { t } = useTranslation('dashboard');
+  const notices = usePlanNotices();
+
+  function runAction(action) {
+    onClose();
+    action.onPress();
+  }
+
+  return (
+    <BottomSheet isVisible={notices.length > 0} title={t('notices.title')} onClose={onClose}>
+      {notices.map(({ id, action, ...notice }) => (
+        <Notice key={id} {...notice} action={{ ...action, onPress: () => runAction(action) }} />
+      ))}
+    </BottomSheet>
+  );
+}
 
 const styles = StyleSheet.create({
   panel: {

@@ -82,5 +82,11 @@ export function KeyFigures({ plan, projection, onExplain }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  cell: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  cell: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
 });

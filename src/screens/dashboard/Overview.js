@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { findPoint } from '../../components/charts/plot';
 import { Card, useScreenBodyHeight } from '../../components/common';
+import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
 import { createTimeline } from '../../engine';
 import { selectDollarMode } from '../../store';
@@ -21,17 +22,18 @@ const MAX_HEIGHT = 640;
 const SHORT_WINDOW_HEIGHT = 720;
 
 /**
- * The curve between an optional `header` and the sliders in `children`, sized to be visible without scrolling. In
- * a short window the legend and notices follow the sliders. `baselineProjection` is drawn dashed
- * unless it is the projection shown.
+ * The curve between an optional `header` and the sliders in `children`, sized to be visible without
+ * scrolling. In a short window or with large text, the legend and notices follow the sliders.
+ * `baselineProjection` is drawn dashed unless it is the projection shown.
  */
-export function Overview({ header, baselineProjection, onExplain, children }) {
+export function Overview({ header, baselineProjection, onExplain, onOpenNotices, children }) {
   const { t } = useTranslation('dashboard');
   const { plan, projection, isDragging } = useLivePlan();
   const dollarMode = useSelector(selectDollarMode);
   const [scrubbedYear, setScrubbedYear] = useState(null);
   const minHeight = Math.min(useScreenBodyHeight(), MAX_HEIGHT);
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isStacked = useStackedLayout();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isStacked;
   const isNarrow = useIsNarrow();
 
   const timeline = createTimeline(plan);
@@ -51,7 +53,7 @@ export function Overview({ header, baselineProjection, onExplain, children }) {
         onExplain={onExplain}
       />
       {isNarrow && <DollarModeToggle />}
-      <CurveNotices />
+      <CurveNotices onPress={onOpenNotices} />
     </View>
   );
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,6 +14,7 @@ import {
 import { PartnerView } from '../accounts/PartnerView';
 import { useExplanation } from '../explanations/useExplanation';
 import { ScenarioPicker } from '../shared/ScenarioPicker';
+import { NoticesSheet } from './CurveNotices';
 import { ExploreGrid } from './ExploreGrid';
 import { HouseholdButton } from './HouseholdButton';
 import { KeyFigures } from './KeyFigures';
@@ -38,6 +40,7 @@ function useBaseline(isPreview) {
 export function PlanDashboard({ plan, projection, isPreview }) {
   const { t } = useTranslation('dashboard');
   const partner = useSelector(selectPartnerPerson);
+  const [areNoticesOpen, setAreNoticesOpen] = useState(false);
   const baseline = useBaseline(isPreview);
   const { openExplanation, explanationSheet } = useExplanation(plan, projection, { baseline });
 
@@ -52,6 +55,7 @@ export function PlanDashboard({ plan, projection, isPreview }) {
         <Overview
           header={isPreview && <PartnerPreviewNotice />}
           baselineProjection={baseline.projection}
+          onOpenNotices={() => setAreNoticesOpen(true)}
           onExplain={openExplanation}
         >
           <RetirementAgesCard plan={plan} />
@@ -71,6 +75,7 @@ export function PlanDashboard({ plan, projection, isPreview }) {
         <TaxYearNote stateCode={plan.household.stateCode} />
       </Screen>
       {explanationSheet}
+      {areNoticesOpen && <NoticesSheet onClose={() => setAreNoticesOpen(false)} />}
     </LivePlanProvider>
   );
 }

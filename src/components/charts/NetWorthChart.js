@@ -5,7 +5,7 @@ import { formatCompactCurrency } from '../../utils/format';
 import { getAdjustableProps } from './adjustable';
 import { ChartFrame, getImageProps } from './ChartFrame';
 import { NetWorthPlot } from './NetWorthPlot';
-import { createPlot, findPoint, getDomainMaximum } from './plot';
+import { createPlot, extendLockedMaximum, findPoint, getPointsMaximum } from './plot';
 import { ScrubArea } from './ScrubArea';
 import { describeCurve } from './summaries';
 import { useMeasuredWidth } from './useMeasuredWidth';
@@ -23,7 +23,7 @@ function useLockedValue(value, isLocked) {
 /**
  * Net worth by year. `points` and the dashed `comparisonPoints` are `{ year, value }` arrays in
  * consecutive years; `markers` are `{ year, role, initial }`. With `selectedYear` and
- * `onSelectYear` the chart is scrubbable and shows `tooltip`. `isScaleLocked` freezes the y-axis.
+ * `onSelectYear` the chart is scrubbable and shows `tooltip`. `isScaleLocked` holds the y-axis.
  * `hasEndLabels` prints the final value of both curves and requires `comparisonPoints`.
  */
 export function NetWorthChart({
@@ -43,8 +43,10 @@ export function NetWorthChart({
   const firstYear = points[0].year;
   const lastYear = points.at(-1).year;
   const settledPoints = useLockedValue(points, isScaleLocked);
-  const values = [...settledPoints, ...(comparisonPoints ?? [])].map(({ value }) => value);
-  const maximumValue = getDomainMaximum(values);
+  const maximumValue = extendLockedMaximum(
+    getPointsMaximum([...settledPoints, ...(comparisonPoints ?? [])]),
+    getPointsMaximum(points),
+  );
   const plot = useMemo(
     () =>
       createPlot({

@@ -7,7 +7,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { useAppTheme } from '../theme/useAppTheme';
 import { getImageProps } from './ChartFrame';
 import { GradientArea, SolidLine } from './ChartShapes';
-import { getCoordinates, getDomainMaximum } from './plot';
+import { getCoordinates, getPointsMaximum } from './plot';
 import { describeCurve } from './summaries';
 
 const INSET = 4;
@@ -25,10 +25,7 @@ export const Sparkline = memo(function Sparkline({
   const color = colors[SIGNAL_COLORS[signal]];
   const bottom = height - INSET;
   const getX = scaleLinear([points[0].year, points.at(-1).year], [INSET, width - INSET]);
-  const getY = scaleLinear(
-    [0, getDomainMaximum(points.map(({ value }) => value))],
-    [bottom, INSET],
-  );
+  const getY = scaleLinear([0, getPointsMaximum(points)], [bottom, INSET]);
   const coordinates = getCoordinates({ getX, getY }, points);
   const [endX, endY] = coordinates.at(-1);
 

@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useAppTheme } from '../theme/useAppTheme';
 import { ChartAxes } from './ChartAxes';
 import { ChartFrame, getImageProps } from './ChartFrame';
-import { createPlot, getDomainMaximum } from './plot';
+import { createPlot, getPointsMaximum } from './plot';
 import { describeBars } from './summaries';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
@@ -64,7 +64,7 @@ export const StackedBarChart = memo(function StackedBarChart({ years, series, he
     height,
     topInset: TOP_INSET,
     xDomain: [years[0] - 0.5, years.at(-1) + 0.5],
-    maximumValue: getDomainMaximum(totals.map(({ value }) => value)),
+    maximumValue: getPointsMaximum(totals),
   });
   const labels = series.map(({ label }) => label);
 

@@ -12,12 +12,26 @@ const Y_LABEL_CHARACTER_WIDTH = 8;
 const Y_LABEL_GAP = 8;
 const Y_TICK_SPACING = 61;
 const X_TICK_SPACING = 60;
+const MAX_OVERFLOW_RATIO = 1.15;
 // Gives all-zero data a valid domain and whole-dollar ticks.
 const MIN_DOMAIN_MAXIMUM = 1000;
 
 /** Returns the upper bound of a y-domain that contains every value in `values`. */
 export function getDomainMaximum(values) {
   return Math.max(MIN_DOMAIN_MAXIMUM, ...values);
+}
+
+export function getPointsMaximum(points) {
+  return getDomainMaximum(points.map(({ value }) => value));
+}
+
+/**
+ * Returns `lockedMaximum` while `maximum` still fits the space above the domain. Beyond that it is
+ * doubled as often as needed, so that the curve never leaves the chart.
+ */
+export function extendLockedMaximum(lockedMaximum, maximum) {
+  const doublingCount = Math.ceil(Math.log2(maximum / (lockedMaximum * MAX_OVERFLOW_RATIO)));
+  return lockedMaximum * 2 ** Math.max(0, doublingCount);
 }
 
 /**

@@ -9,6 +9,7 @@ import { createTimeline, getKeyFigures } from '../../engine';
 import { selectDollarMode } from '../../store';
 import { formatCompactCurrency } from '../../utils/format';
 import { getLivingAges } from './curveAnnotations';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Returns `{ figure, label, amount, suffix }` for each key figure that falls inside the plan. */
 function listFigures(t, plan, projection) {
@@ -46,11 +47,13 @@ export function KeyFigures({ plan, projection, onExplain }) {
   const { t } = useTranslation('dashboard');
   const dollarMode = useSelector(selectDollarMode);
   const isStacked = useStackedLayout();
+  const isNarrow = useIsNarrow();
   const items = listFigures(t, plan, projection);
   const rows = isStacked ? items.map((item) => [item]) : [items.slice(0, 2), items.slice(2)];
 
   const renderMetric = ({ figure, label, amount, suffix }) => (
     <Metric
+      size={isNarrow ? 'small' : 'medium'}
       label={label}
       value={formatCompactCurrency(amount[dollarMode])}
       suffix={suffix}
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   cell: {
     flex: 1,
-    justifyContent: 'space-between',
+
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,

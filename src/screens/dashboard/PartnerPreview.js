@@ -6,6 +6,7 @@ import { Card, EmptyState, HeaderPill, ListRow, Notice, Screen } from '../../com
 import {
   selectActiveProjection,
   selectHousehold,
+  selectIsSharing,
   selectOwnAccountsAsShared,
   selectPartnerPerson,
   selectSharedActiveProjection,
@@ -28,6 +29,7 @@ function useSignalDifference() {
 export function PartnerPreviewCard({ partner }) {
   const { t } = useTranslation('dashboard');
   const dispatch = useDispatch();
+  const isSharing = useSelector(selectIsSharing);
   const difference = useSignalDifference();
 
   return (
@@ -35,7 +37,9 @@ export function PartnerPreviewCard({ partner }) {
       <ListRow
         icon="eye-outline"
         tone={partner.role}
-        title={t('preview.open', { name: partner.displayLabel })}
+        title={t(isSharing ? 'preview.open' : 'preview.openBeforeJoining', {
+          name: partner.displayLabel,
+        })}
         subtitle={t(difference ? 'preview.openDifferentHint' : 'preview.openHint', {
           ...difference,
         })}

@@ -1,5 +1,5 @@
 import { layOutMarkers } from '../NetWorthMarkers';
-import { createPlot, getDomainMaximum, selectXLabels } from '../plot';
+import { createPlot, extendLockedMaximum, getDomainMaximum, selectXLabels } from '../plot';
 
 function createTestPlot(values) {
   const maximumValue = getDomainMaximum(values);
@@ -14,6 +14,16 @@ describe('createPlot', () => {
 
   it('widens the left margin for longer labels', () => {
     expect(createTestPlot([100_000_000]).left).toBeGreaterThan(createTestPlot([2_200_000]).left);
+  });
+});
+
+describe('extendLockedMaximum', () => {
+  it('keeps the locked maximum for a slightly higher curve', () => {
+    expect(extendLockedMaximum(1000, 1100)).toBe(1000);
+  });
+
+  it('doubles the locked maximum until the curve fits', () => {
+    expect(extendLockedMaximum(1000, 3000)).toBe(4000);
   });
 });
 

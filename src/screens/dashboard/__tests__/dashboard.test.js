@@ -89,7 +89,7 @@ describe('Dashboard', () => {
   it('has no curve in the preview while every account is private', async () => {
     await renderPlan({ ...PRIYA, partner: LUIS.person });
 
-    await pressButton(/See what Luis sees/);
+    await pressButton(/See what Luis would see/);
 
     expect(await screen.findByText('Nothing is shared yet')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Net worth chart/)).toBeNull();

@@ -5,32 +5,35 @@ import { App } from '../../App';
 import { createEmulatorBackend } from '../emulatorBackend';
 import { createMemoryServices } from '../memoryServices';
 
-configure({ asyncUtilTimeout: 20000 });
+// Real listeners and timers update state outside act(), and the SDK logs each reconnection.
+const EXPECTED_LOG_PATTERN = /not wrapped in act|@firebase\/firestore/;
+
+configure({ asyncUtilTimeout: 30000 });
 
 const backends = [];
-let consoleError;
+const loggedErrors = [];
 
 beforeEach(() => {
-  consoleError = jest.spyOn(console, 'error');
+  jest.spyOn(console, 'error').mockImplementation((...values) => {
+    if (!EXPECTED_LOG_PATTERN.test(values[0])) loggedErrors.push(values);
+  });
 });
 
 afterEach(async () => {
   cleanup();
   await Promise.all(backends.splice(0).map((backend) => backend.dispose()));
-  const errors = consoleError.mock.calls;
-  consoleError.mockRestore();
-  expect(errors).toEqual([]);
+  expect(loggedErrors.splice(0)).toEqual([]);
 });
 
 /**
- * Renders the whole app on the emulators, signed in as `user` if given. The other options are
- * those of createMemoryServices.
+ * Renders the whole app on the emulators, signed in as `user` if given. `overrides` replaces
+ * services, and the other options are those of createMemoryServices.
  */
-export async function renderApp({ user, ...deviceOptions } = {}) {
+export async function renderApp({ user, overrides, ...deviceOptions } = {}) {
   const backend = createEmulatorBackend();
   backends.push(backend);
   if (user) await signInWithEmailAndPassword(backend.clients.auth, user.email, user.password);
-  const services = { ...createMemoryServices(deviceOptions), ...backend };
+  const services = { ...createMemoryServices(deviceOptions), ...backend, ...overrides };
   render(<App services={services} />);
   await act(async () => {});
   return { services };

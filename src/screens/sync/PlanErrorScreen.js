@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Button, ErrorState, Screen } from '../../components/common';
-import { retryPlanLoad, signOut } from '../../store';
+import { retryPlanLoad } from '../../store';
+import { SignOutDialog } from '../auth/SignOutDialog';
 
 export function PlanErrorScreen() {
   const { t } = useTranslation('sync');
   const dispatch = useDispatch();
+  const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
     <Screen title={t('common:appName')}>
@@ -15,8 +18,9 @@ export function PlanErrorScreen() {
         message={t('planError.message')}
         onRetry={() => dispatch(retryPlanLoad())}
       >
-        <Button variant="text" label={t('signOut')} onPress={() => dispatch(signOut())} />
+        <Button variant="text" label={t('signOut')} onPress={() => setIsSigningOut(true)} />
       </ErrorState>
+      <SignOutDialog isVisible={isSigningOut} onCancel={() => setIsSigningOut(false)} />
     </Screen>
   );
 }

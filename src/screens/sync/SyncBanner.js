@@ -52,10 +52,12 @@ export function SyncBanner() {
   const isBannerVisible = useSelector((state) => selectSyncStatus(state).isBannerVisible);
   const pendingCount = useSelector((state) => selectSyncStatus(state).pendingCount);
   const notices = useSelector(selectNotices);
+  // A fault holds the queue until the user acts, so the banner's promise to sync would be false.
+  const hasFault = notices.some((notice) => notice.type === 'faulted');
 
   return (
     <>
-      {isBannerVisible && <OfflineBanner pendingCount={pendingCount} />}
+      {isBannerVisible && !hasFault && <OfflineBanner pendingCount={pendingCount} />}
       {notices.length > 0 && <SyncNotice notice={notices[0]} followingCount={notices.length - 1} />}
       {notices.length === 0 && <SharingChangeNotice />}
     </>

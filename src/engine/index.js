@@ -10,7 +10,7 @@ export {
   isStateTaxEstimated,
   itemizeTaxes,
 } from './tax';
-export { calculateHealthGap, estimateHealthGap, getHealthGapDefaults } from './health/healthGap';
+export { calculateHealthGap, canRetireBeforeMedicare, estimateHealthGap, getHealthGapDefaults } from './health/healthGap';
 export { calculateBreakEven, listBreakEvenOptions } from './socialSecurity/breakEven';
 export { calculateSocialSecurity } from './socialSecurity/lifetime';
 export { calculateClaimingMatrix } from './socialSecurity/matrix';
@@ -45,3 +45,4 @@ export {
 } from './answers';
 export { sumDollars } from './projection/dollars';
 export { getPublishedFigures } from './publishedFigures';
+export { getBeneficiaries } from './socialSecurity/beneficiaries';

@@ -81,6 +81,8 @@ export {
   /** Person id to age, without the unsaved slider positions. */
   selectSavedRetireAges,
   selectHasDraftRetireAges,
+  /** `(state, scenario)`: the refusal that deleteScenario would return, or null. */
+  selectScenarioDeleteRefusal,
 } from './selectors/scenarioSelectors';
 
 export {

@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { REFUSAL_REASONS } from '../../../functions/shared/refusalReasons';
 import { createStableSelector } from './createStableSelector';
 import { selectHousehold, selectLocalPlan, selectPeople } from './householdSelectors';
+import { selectDecisions } from './recordSelectors';
 import { selectUid } from './sessionSelectors';
 
 export const selectScenarioRecords = (state) => selectLocalPlan(state).scenarios;
@@ -61,4 +63,18 @@ export const selectHasDraftRetireAges = (state) =>
 export const selectRetireAges = createSelector(
   [selectSavedRetireAges, selectDraftRetireAges],
   (savedAges, draftAges) => ({ ...savedAges, ...draftAges }),
+);
+
+export const selectScenarioDeleteRefusal = createSelector(
+  [selectDecisions, (state, scenario) => scenario],
+  (decisions, { id, isOwn, isBaseline }) => {
+    if (!isOwn) return { reason: REFUSAL_REASONS.notScenarioCreator, details: {} };
+    if (isBaseline) return { reason: REFUSAL_REASONS.scenarioIsBaseline, details: {} };
+    const decision = decisions.find(({ scenarioId }) => scenarioId === id);
+    if (!decision) return null;
+    return {
+      reason: REFUSAL_REASONS.scenarioHasDecision,
+      details: { decisionTitle: decision.title },
+    };
+  },
 );

@@ -2,11 +2,11 @@ import { SCENARIO_DEFAULTS } from '../../../functions/shared/limits';
 import { REFUSAL_REASONS } from '../../../functions/shared/refusalReasons';
 import { scenarioSchema } from '../../../functions/shared/schemas';
 import { selectPeopleById } from '../selectors/householdSelectors';
-import { selectDecisions } from '../selectors/recordSelectors';
 import {
   selectActiveScenario,
   selectDraftRetireAges,
   selectScenarioById,
+  selectScenarioDeleteRefusal,
 } from '../selectors/scenarioSelectors';
 import { activeScenarioCopied, resetDraftRetireAges } from '../slices/preferencesSlice';
 import { enqueueCall } from './callThunks';
@@ -85,11 +85,7 @@ export const setBaselineScenario = (scenarioId) =>
 
 export const deleteScenario = (scenarioId) =>
   withScenario(scenarioId, (scenario) => (dispatch, getState) => {
-    if (!scenario.isOwn) return createRefusal(REFUSAL_REASONS.notScenarioCreator);
-    if (scenario.isBaseline) return createRefusal(REFUSAL_REASONS.scenarioIsBaseline);
-    const decision = selectDecisions(getState()).find((item) => item.scenarioId === scenarioId);
-    if (decision) {
-      return createRefusal(REFUSAL_REASONS.scenarioHasDecision, { decisionTitle: decision.title });
-    }
+    const refusal = selectScenarioDeleteRefusal(getState(), scenario);
+    if (refusal) return { refusal };
     return dispatch(enqueueCall('deleteScenario', { scenarioId }, scenario.name));
   });

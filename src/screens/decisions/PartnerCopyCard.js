@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Card, Hint, InsetPanel } from '../../components/common';
+import { PartnerView } from '../accounts/PartnerView';
+import { useViewer } from '../accounts/useViewer';
+import { ScenarioOutcome } from '../scenarios/ScenarioSummary';
+import { useScenarioResult } from '../scenarios/useScenarioResult';
+
+/** What the partner's copy of a decision on `scenarioId` would hold. */
+export function PartnerCopyCard({ scenarioId }) {
+  const { t } = useTranslation('decisions');
+  const { isSharing, names } = useViewer();
+  const { plan, figures } = useScenarioResult(scenarioId, { isShared: true });
+  const hasFigures = plan.accounts.length > 0;
+
+  return (
+    <Card title={t('log.partnerCopy.title', names)} subtitle={t('log.partnerCopy.message')}>
+      <InsetPanel>
+        <PartnerView />
+      </InsetPanel>
+      <AppText color="textSecondary">
+        {t(hasFigures ? 'log.partnerCopy.figures' : 'log.partnerCopy.noFigures')}
+      </AppText>
+      {hasFigures && <ScenarioOutcome figures={figures} />}
+      {!isSharing && (
+        <Hint icon="clock-outline" isCompact>
+          {t('log.partnerCopy.notJoined', names)}
+        </Hint>
+      )}
+    </Card>
+  );
+}

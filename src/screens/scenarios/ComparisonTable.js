@@ -1,0 +1,170 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, DividedList, KeyValueRow, Touchable } from '../../components/common';
+import { useColor } from '../../components/theme/useAppTheme';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
+import { useStackedLayout } from '../../components/theme/useStackedLayout';
+import { radii, spacing } from '../../constants/theme';
+
+function RowLabel({ row, style }) {
+  return (
+    <View style={style}>
+      <AppText color="textSecondary">{row.label}</AppText>
+      {Boolean(row.caption) && (
+        <AppText variant="labelSmall" color="textSecondary" isNumeric>
+          {row.caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function ValueCell({ label, column, value, onPress }) {
+  const { t } = useTranslation('scenarios');
+  const text = value ?? t('figures.none');
+  const accessibleName = t('figures.cell', { label, column, value: text });
+  const content = (
+    <AppText variant="bodyStrong" align="right" isNumeric>
+      {text}
+    </AppText>
+  );
+
+  return onPress ? (
+    <Touchable
+      label={accessibleName}
+      accessibilityHint={t('common:explainHint')}
+      feedback="fade"
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibleName} style={styles.cell}>
+      {content}
+    </View>
+  );
+}
+
+function DifferenceCell({ row }) {
+  const { t } = useTranslation('scenarios');
+  const backgroundColor = useColor('surfaceVariant');
+  const value = row.difference ?? t('figures.none');
+
+  return (
+    <View
+      accessible
+      aria-label={t('figures.cell', { label: row.label, column: t('figures.difference'), value })}
+      style={styles.differenceColumn}
+    >
+      <View style={[styles.pill, { backgroundColor }]}>
+        <AppText variant="captionStrong" isNumeric>
+          {value}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function TableHeading({ columns, hasDifference, isNarrow }) {
+  const { t } = useTranslation('scenarios');
+
+  return (
+    <View aria-hidden style={[styles.row, styles.heading]}>
+      {!isNarrow && <View style={styles.label} />}
+      {columns.map((column, index) => (
+        <View key={index} style={styles.cell}>
+          <AppText
+            variant="captionStrong"
+            color={index === 0 ? 'primary' : 'textSecondary'}
+            align="right"
+            numberOfLines={2}
+          >
+            {column}
+          </AppText>
+        </View>
+      ))}
+      {hasDifference && (
+        <View style={styles.differenceColumn}>
+          <AppText variant="caption" color="textSecondary">
+            {t('figures.difference')}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * Two named `columns` of `rows`, each `{ id, label, caption, values, difference }`. A null value
+ * prints a dash. `onExplain(rowId, columnIndex)` makes each value a button.
+ */
+export function ComparisonTable({ columns, rows, hasDifference = false, onExplain }) {
+  const { t } = useTranslation('scenarios');
+  const isStacked = useStackedLayout();
+  const isNarrow = useNarrowLayout();
+  const getPressHandler = (row, index) =>
+    onExplain && row.values[index] ? () => onExplain(row.id, index) : undefined;
+
+  const renderStackedRow = (row) => (
+    <View key={row.id} style={styles.stackedRow}>
+      <AppText variant="titleSmall">{[row.label, row.caption].filter(Boolean).join(' · ')}</AppText>
+      {columns.map((column, index) => (
+        <KeyValueRow
+          key={index}
+          label={column}
+          value={row.values[index] ?? t('figures.none')}
+          onPress={getPressHandler(row, index)}
+        />
+      ))}
+      {Boolean(row.difference) && (
+        <KeyValueRow label={t('figures.difference')} value={row.difference} />
+      )}
+    </View>
+  );
+
+  const renderRow = (row) => (
+    <View key={row.id} style={styles.bodyRow}>
+      {isNarrow && <RowLabel row={row} style={styles.labelAbove} />}
+      <View style={styles.row}>
+        {!isNarrow && <RowLabel row={row} style={styles.label} />}
+        {columns.map((column, index) => (
+          <ValueCell
+            key={index}
+            label={row.label}
+            column={column}
+            value={row.values[index]}
+            onPress={getPressHandler(row, index)}
+          />
+        ))}
+        {hasDifference && <DifferenceCell row={row} />}
+      </View>
+    </View>
+  );
+
+  return (
+    <DividedList inset={0}>
+      {!isStacked && <TableHeading {...{ columns, hasDifference, isNarrow }} />}
+      {rows.map(isStacked ? renderStackedRow : renderRow)}
+    </DividedList>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 36 },
+  heading: { paddingVertical: spacing.xs },
+  bodyRow: { paddingVertical: spacing.xs },
+  stackedRow: { gap: spacing.xs, paddingVertical: spacing.md },
+  label: { flex: 1.3 },
+  labelAbove: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  cell: { flex: 1, justifyContent: 'center' },
+  differenceColumn: { minWidth: 74, alignItems: 'flex-end' },
+  pill: { paddingVertical: 3, paddingHorizontal: spacing.sm, borderRadius: radii.full },
+});

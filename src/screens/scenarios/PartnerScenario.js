@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Notice, Screen } from '../../components/common';
+import { useViewer } from '../accounts/useViewer';
+import { listScenarioRows } from './assumptionRows';
+import { ScenarioSummary } from './ScenarioSummary';
+import { useScenarioActions } from './useScenarioActions';
+import { ValueCard } from './ValueCard';
+
+/** Read-only view of a partner's scenario. `onDuplicated` receives the id of the user's copy. */
+export function PartnerScenario({ result, onDuplicated, onClose }) {
+  const { t } = useTranslation('scenarios');
+  const { names } = useViewer();
+  const { scenario } = result.plan;
+  const { duplicate } = useScenarioActions(scenario);
+
+  function editCopy() {
+    const { id } = duplicate();
+    if (id) onDuplicated(id);
+  }
+
+  return (
+    <Screen
+      title={scenario.name}
+      subtitle={t('detail.createdBy', names)}
+      onClose={onClose}
+      footer={<Button icon="content-copy" label={t('detail.duplicate')} onPress={editCopy} />}
+    >
+      <Card>
+        <ScenarioSummary {...result} />
+      </Card>
+      <Notice
+        icon="lock-outline"
+        title={t('detail.readOnly', names)}
+        message={t('detail.readOnlyMessage')}
+      />
+      <ValueCard title={t('assumptions.title')} rows={listScenarioRows(result.plan)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Sparkline } from '../../components/charts';
+import { AppText, SignalBadge } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
+import { useStackedLayout } from '../../components/theme/useStackedLayout';
+import { spacing } from '../../constants/theme';
+import { selectDollarMode } from '../../store';
+import { getNetWorthPoints } from '../shared/netWorthPoints';
+import { describeOutcome, describeScenario } from './describeScenario';
+
+const SPARKLINE_WIDTHS = { regular: 100, narrow: 64 };
+
+/** The signal of `figures`, followed by the ending balance or the year that the money runs out. */
+export function ScenarioOutcome({ figures }) {
+  const dollarMode = useSelector(selectDollarMode);
+
+  return (
+    <View style={styles.outcome}>
+      <SignalBadge signal={figures.signal} />
+      <AppText variant="bodyStrong" isNumeric>
+        {describeOutcome(figures, dollarMode)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Ages, spending, outcome and sparkline. A plan without accounts has only the first two. */
+export function ScenarioSummary({ plan, projection, figures }) {
+  const dollarMode = useSelector(selectDollarMode);
+  const isNarrow = useNarrowLayout();
+  const isStacked = useStackedLayout();
+  const hasAccounts = plan.accounts.length > 0;
+
+  return (
+    <View style={!isStacked && styles.row}>
+      <View style={[styles.text, !isStacked && styles.fill]}>
+        <AppText color="textSecondary">{describeScenario(plan)}</AppText>
+        {hasAccounts && <ScenarioOutcome figures={figures} />}
+      </View>
+      {hasAccounts && (
+        <Sparkline
+          points={getNetWorthPoints(projection, dollarMode)}
+          signal={figures.signal}
+          width={isNarrow ? SPARKLINE_WIDTHS.narrow : SPARKLINE_WIDTHS.regular}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fill: { flex: 1 },
+  text: { gap: spacing.sm },
+  outcome: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

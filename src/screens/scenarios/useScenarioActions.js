@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useSnackbar } from '../../components/common';
+import { useHaptics } from '../../components/theme/haptics';
+import {
+  deleteScenario,
+  duplicateScenario,
+  selectScenarios,
+  setActiveScenario,
+  setBaselineScenario,
+  updateScenario,
+} from '../../store';
+import { describeRefusal } from '../../utils/describeRefusal';
+import { getScenarioCopyName } from '../../utils/scenarioCopyName';
+import { useCountLimit } from '../accounts/useCountLimit';
+
+/** Returns a handler that opens the editor for a new scenario, or reports the count limit. */
+export function useAddScenario() {
+  const navigation = useNavigation();
+  const ownCount = useSelector(selectScenarios).filter(({ isOwn }) => isOwn).length;
+  return useCountLimit('scenarios', ownCount, () => navigation.navigate('ScenarioEditor'));
+}
+
+/** Returns the changes to `scenario`. Each reports its outcome in a snackbar, and returns it. */
+export function useScenarioActions(scenario) {
+  const { t } = useTranslation('scenarios');
+  const dispatch = useDispatch();
+  const haptics = useHaptics();
+  const { showSnackbar } = useSnackbar();
+  const { id } = scenario;
+
+  function runAction(action, messageKey, name = scenario.name) {
+    const outcome = dispatch(action);
+    if (outcome.refusal) {
+      haptics.playWarning();
+      showSnackbar(describeRefusal(outcome.refusal));
+    } else {
+      haptics.playSuccess();
+      showSnackbar(t(`done.${messageKey}`, { name }));
+    }
+    return outcome;
+  }
+
+  return {
+    activate: () => runAction(setActiveScenario(id), 'activated'),
+    setBaseline: () => runAction(setBaselineScenario(id), 'baselineSet'),
+    rename: (name) => runAction(updateScenario({ id, name }), 'renamed', name),
+    remove: () => runAction(deleteScenario(id), 'deleted'),
+    duplicate() {
+      const name = getScenarioCopyName(scenario.name);
+      return runAction(duplicateScenario({ id, name }), 'duplicated', name);
+    },
+  };
+}

@@ -10,7 +10,12 @@ export {
   isStateTaxEstimated,
   itemizeTaxes,
 } from './tax';
-export { calculateHealthGap, canRetireBeforeMedicare, estimateHealthGap, getHealthGapDefaults } from './health/healthGap';
+export {
+  calculateHealthGap,
+  canRetireBeforeMedicare,
+  estimateHealthGap,
+  getHealthGapDefaults,
+} from './health/healthGap';
 export { calculateBreakEven, listBreakEvenOptions } from './socialSecurity/breakEven';
 export { calculateSocialSecurity } from './socialSecurity/lifetime';
 export { calculateClaimingMatrix } from './socialSecurity/matrix';
@@ -37,9 +42,11 @@ export {
 export {
   applyScenarioPatch,
   compareStrategies,
+  createAgeAxes,
   createAgeMap,
   findAnswers,
   listAdjustablePeople,
+  listWhatIfs,
   RETIRE_AGE_RANGE,
   runToCompletion,
 } from './answers';

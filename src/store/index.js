@@ -80,6 +80,8 @@ export {
   selectRetireAges,
   /** Person id to age, without the unsaved slider positions. */
   selectSavedRetireAges,
+  /** The slider positions that differ from the saved ages. */
+  selectDraftRetireAges,
   selectHasDraftRetireAges,
   /** `(state, scenario)`: the refusal that deleteScenario would return, or null. */
   selectScenarioDeleteRefusal,

@@ -12,6 +12,12 @@ function createAxis({ id, retireAge, minimumAge, maximumAge }) {
   return { personId: id, selectedAge: retireAge, ages };
 }
 
+/** Returns the `{ columns, rows }` of `createAgeMap` without projecting. A missing axis is null. */
+export function createAgeAxes(plan) {
+  const [columns = null, rows = null] = listAdjustablePeople(plan).map(createAxis);
+  return { columns, rows };
+}
+
 function* createRow(plan, columns, rowAges) {
   const cells = [];
   for (const age of columns.ages) {
@@ -27,7 +33,7 @@ function* createRow(plan, columns, rowAges) {
  * trial. With one working person, `rows` is null and `cells` has one row; with none, returns null.
  */
 export function* createAgeMap(plan) {
-  const [columns = null, rows = null] = listAdjustablePeople(plan).map(createAxis);
+  const { columns, rows } = createAgeAxes(plan);
   if (columns === null) return null;
   const agesByRow = rows === null ? [{}] : rows.ages.map((age) => ({ [rows.personId]: age }));
   const cells = [];

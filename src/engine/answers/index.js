@@ -1,5 +1,6 @@
-export { createAgeMap } from './ageMap';
+export { createAgeAxes, createAgeMap } from './ageMap';
 export { findAnswers } from './findAnswers';
 export { listAdjustablePeople, RETIRE_AGE_RANGE } from './retireAges';
 export { compareStrategies } from './strategyComparison';
 export { applyScenarioPatch, runToCompletion } from './trials';
+export { listWhatIfs } from './whatIfs';

@@ -76,19 +76,23 @@ function listEarlyDeathCases(plan) {
 }
 
 /**
- * Reruns the plan under each adverse assumption. Returns the trials, each with its `type`
- * (`lowerReturns`, `higherInflation`, `socialSecurityCut` or `earlyDeath`), its `params`, and a
- * `patch` that is null where a scenario cannot express the change.
+ * Returns the adverse cases, each with its `type` (`lowerReturns`, `higherInflation`,
+ * `socialSecurityCut` or `earlyDeath`), its `params`, the changed `plan`, and a `patch` that is null
+ * where a scenario cannot express the change.
  */
-export function* runWhatIfs(plan) {
-  const cases = [
+export function listWhatIfs(plan) {
+  return [
     createLowerReturnsCase(plan),
     createHigherInflationCase(plan),
     createBenefitCutCase(plan),
     ...listEarlyDeathCases(plan),
   ];
+}
+
+/** Returns a trial, with its `type`, `params` and `patch`, for each case of `listWhatIfs`. */
+export function* runWhatIfs(plan) {
   const results = [];
-  for (const { plan: changedPlan, ...description } of cases) {
+  for (const { plan: changedPlan, ...description } of listWhatIfs(plan)) {
     results.push({ ...description, ...(yield* runTrial(changedPlan)) });
   }
   return results;

@@ -1,1 +1,3 @@
-export const answerRoutes = [];
+import { AgeMapScreen } from './AgeMapScreen';
+
+export const answerRoutes = [{ name: 'AgeMap', component: AgeMapScreen, groups: ['detail'] }];

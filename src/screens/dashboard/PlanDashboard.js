@@ -12,6 +12,7 @@ import {
   selectSharedScenarioProjection,
 } from '../../store';
 import { PartnerView } from '../accounts/PartnerView';
+import { AnswerCards } from '../answers/AnswerCards';
 import { useExplanation } from '../explanations/useExplanation';
 import { ScenarioPicker } from '../shared/ScenarioPicker';
 import { NoticesSheet } from './CurveNotices';
@@ -61,6 +62,7 @@ export function PlanDashboard({ plan, projection, isPreview }) {
           <RetirementAgesCard plan={plan} />
         </Overview>
         <KeyFigures plan={plan} projection={projection} onExplain={openExplanation} />
+        <AnswerCards plan={plan} projection={projection} />
         {isPreview ? (
           <Card padding="rows" title={t('preview.accounts', { name: partner.displayLabel })}>
             <PartnerView />

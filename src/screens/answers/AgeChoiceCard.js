@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { AppText, Card, IconContainer, SignalBadge } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
+import { SIGNAL_ICONS } from '../../constants/icons';
+import { spacing } from '../../constants/theme';
+import { selectHasDraftRetireAges } from '../../store';
+import { UnsavedAgesBar } from '../dashboard/UnsavedAgesBar';
+import { findTrial } from './ageMapCells';
+import { describeAges, describeOutcome } from './trialText';
+
+/** Describes a year sooner for a green `trial`, and a year later for any other. */
+function describeNeighbor(t, map, ages, trial) {
+  const [direction, yearOffset] = trial.signal === 'green' ? ['sooner', -1] : ['later', 1];
+  const neighbor = findTrial(map, ages, yearOffset);
+  const context = map.rows ? 'both' : undefined;
+  return neighbor ? t(`map.${direction}.${neighbor.signal}`, { context }) : '';
+}
+
+/** The selected `ages` of `personIds` with the signal of `trial`, and Save once they have moved. */
+export function AgeChoiceCard({ plan, personIds, ages, map, trial, dollarMode }) {
+  const { t } = useTranslation('answers');
+  const hasDraft = useSelector(selectHasDraftRetireAges);
+  const isNarrow = useNarrowLayout();
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.row}>
+        {!isNarrow && <IconContainer name={SIGNAL_ICONS[trial.signal]} tone={trial.signal} />}
+        <View style={styles.text}>
+          <AppText variant="caption" color="textSecondary">
+            {t('map.choice')}
+          </AppText>
+          <AppText variant="titleMedium">{describeAges(plan, personIds, ages)}</AppText>
+        </View>
+        <SignalBadge signal={trial.signal} />
+      </View>
+      <AppText color="textSecondary" aria-live="polite">
+        {t('map.choiceSummary', {
+          outcome: describeOutcome(trial, dollarMode),
+          neighbor: describeNeighbor(t, map, ages, trial),
+        })}
+      </AppText>
+      {hasDraft && <UnsavedAgesBar />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

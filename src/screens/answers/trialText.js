@@ -1,0 +1,25 @@
+import { i18n } from '../../i18n';
+import { formatCompactCurrency } from '../../utils/format';
+import { truncateText } from '../../utils/truncateText';
+
+const MAX_NAME_LENGTH = 12;
+
+export function getShortName({ people }, personId) {
+  return truncateText(people.find(({ id }) => id === personId).displayLabel, MAX_NAME_LENGTH);
+}
+
+/** Returns `Dana 61, Luis 59` for the people `personIds`. `ages` maps a person id to an age. */
+export function describeAges(plan, personIds, ages) {
+  return personIds
+    .map((id) => i18n.t('dashboard:personAge', { name: getShortName(plan, id), age: ages[id] }))
+    .join(i18n.t('answers:separator'));
+}
+
+/** Returns what is left at the end of `trial`, or the year in which its money runs out. */
+export function describeOutcome({ signal, signalReason, endingBalance }, dollarMode) {
+  if (signal === 'red') {
+    return i18n.t('answers:outcome.depleted', { year: signalReason.depletionYear });
+  }
+  const amount = formatCompactCurrency(endingBalance[dollarMode]);
+  return i18n.t('answers:outcome.left', { amount, year: signalReason.endYear });
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useStore } from 'react-redux';
+
+import { useSnackbar } from '../../components/common';
+import { useHaptics } from '../../components/theme/haptics';
+import {
+  deleteScenario,
+  duplicateScenario,
+  selectDraftRetireAges,
+  selectScenarios,
+  setActiveScenario,
+  setDraftRetireAges,
+} from '../../store';
+import { describeRefusal } from '../../utils/describeRefusal';
+import { isSameScenario } from './scenarioMatch';
+
+/**
+ * Returns `tryItem(item)`, which activates a scenario equal to `plan` under the item's patch. It
+ * creates that scenario unless one exists, and offers an undo.
+ */
+export function useTryScenario(plan) {
+  const { t } = useTranslation('answers');
+  const store = useStore();
+  const dispatch = useDispatch();
+  const haptics = useHaptics();
+  const { showSnackbar } = useSnackbar();
+
+  return function tryItem({ trial: { patch }, trialLabel }) {
+    const { id: sourceId, retireAges } = plan.scenario;
+    const draftAges = selectDraftRetireAges(store.getState());
+    const existing = selectScenarios(store.getState()).find((scenario) =>
+      isSameScenario(scenario, plan, patch),
+    );
+    const { id, refusal } =
+      existing ??
+      dispatch(duplicateScenario({ id: sourceId, name: trialLabel, retireAges, ...patch }));
+    if (refusal) {
+      haptics.playWarning();
+      showSnackbar(describeRefusal(refusal));
+      return;
+    }
+
+    function undoTry() {
+      dispatch(setActiveScenario(sourceId));
+      dispatch(setDraftRetireAges(draftAges));
+      if (!existing) dispatch(deleteScenario(id));
+    }
+
+    dispatch(setActiveScenario(id));
+    haptics.playSuccess();
+    showSnackbar(t('try.done', { name: existing?.name ?? trialLabel }), {
+      label: t('try.undo'),
+      onPress: undoTry,
+    });
+  };
+}

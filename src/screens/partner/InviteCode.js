@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import { formatInviteCode } from '../../../functions/shared/inviteCode';
 import {
@@ -13,9 +15,24 @@ import {
 import { useHaptics } from '../../components/theme/haptics';
 import { radii, spacing } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
+import { clockRead } from '../../store';
 import { formatDate } from '../../utils/format';
 
 const MIN_WIDTH_FOR_LARGE_CODE = 375;
+// A timer can fire slightly before the wall clock reaches its deadline.
+const EXPIRY_MARGIN_MS = 500;
+
+/** No document changes when an invite expires, so this advances the store's time at `expiresAt`. */
+function useExpiryTimer(expiresAt) {
+  const dispatch = useDispatch();
+  const { clock } = useServices();
+
+  useEffect(() => {
+    const delayMs = expiresAt - clock.getNow() + EXPIRY_MARGIN_MS;
+    const timer = setTimeout(() => dispatch(clockRead(clock.getNow())), delayMs);
+    return () => clearTimeout(timer);
+  }, [expiresAt, clock, dispatch]);
+}
 
 /** A pending invite's code, with the controls that copy and share it. */
 export function InviteCode({ invite }) {
@@ -26,6 +43,7 @@ export function InviteCode({ invite }) {
   const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_CODE;
   const code = formatInviteCode(invite.id);
   const date = formatDate(invite.expiresAt);
+  useExpiryTimer(invite.expiresAt);
 
   async function copyCode() {
     await clipboard.copyText(code);

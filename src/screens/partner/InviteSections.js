@@ -3,9 +3,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppText, Button, Card, ListRow } from '../../components/common';
-import { useServices } from '../../hooks/useServices';
-import { clockRead, createInvite, selectCurrentInvite, selectPartnerPerson } from '../../store';
+import { AppText, Button, Card, ListRow, useSnackbar } from '../../components/common';
+import { createInvite, selectCurrentInvite, selectPartnerPerson } from '../../store';
 import { formatDate } from '../../utils/format';
 import { CallStatus, isCallDelayed } from './CallStatus';
 import { InviteCode } from './InviteCode';
@@ -19,25 +18,6 @@ import { useQueuedCall } from './useQueuedCall';
 function getDisplayStatus(invite) {
   if (!invite) return 'none';
   return invite.status === 'revoked' && invite.acceptedBy ? 'ended' : invite.status;
-}
-
-function PendingInvite({ invite, revokeCall }) {
-  const dispatch = useDispatch();
-  const { clock } = useServices();
-  const { expiresAt } = invite;
-
-  // No document changes when an invite expires, so the store's time has to advance.
-  useEffect(() => {
-    const timer = setTimeout(() => dispatch(clockRead(clock.getNow())), expiresAt - clock.getNow());
-    return () => clearTimeout(timer);
-  }, [expiresAt, clock, dispatch]);
-
-  return (
-    <>
-      {!isCallDelayed(revokeCall) && <InviteCode invite={invite} />}
-      <CallStatus call={revokeCall} action="revokeInvite" />
-    </>
-  );
 }
 
 function NewInvite({ status, previousInvite }) {
@@ -66,11 +46,18 @@ function NewInvite({ status, previousInvite }) {
 export function InviteSections() {
   const { t } = useTranslation('partner');
   const navigation = useNavigation();
+  const { showSnackbar } = useSnackbar();
   const invite = useSelector(selectCurrentInvite);
   const name = useSelector(selectPartnerPerson)?.displayLabel;
   const revokeCall = useQueuedCall('revokeInvite');
   const status = getDisplayStatus(invite);
   const nameOptions = { name, context: name && 'named' };
+  const hasRevoked = revokeCall.status === 'done' && status === 'revoked';
+
+  // The status badge can be scrolled out of view from the revoke button.
+  useEffect(() => {
+    if (hasRevoked) showSnackbar(t('revoke.done'));
+  }, [hasRevoked, showSnackbar, t]);
 
   return (
     <>
@@ -79,7 +66,7 @@ export function InviteSections() {
         headerRight={invite && <InviteStatusBadge status={status} />}
       >
         {status === 'pending' ? (
-          <PendingInvite invite={invite} revokeCall={revokeCall} />
+          <InviteCode invite={invite} />
         ) : (
           <NewInvite status={status} previousInvite={invite} />
         )}

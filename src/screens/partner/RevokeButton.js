@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button, ConfirmDialog } from '../../components/common';
 import { revokeInvite } from '../../store';
-import { isCallDelayed } from './CallStatus';
+import { CallStatus, isCallDelayed } from './CallStatus';
 
 /**
  * Revokes `inviteId` after a confirmation, whose text is under `keyPrefix` in partner.json and may
@@ -14,7 +14,8 @@ export function RevokeButton({ inviteId, call, keyPrefix, name, children }) {
   const { t } = useTranslation('partner', { keyPrefix });
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  if (isCallDelayed(call)) return null;
+  const callStatus = <CallStatus call={call} action={keyPrefix} />;
+  if (isCallDelayed(call)) return callStatus;
 
   function confirmRevoke() {
     setIsConfirming(false);
@@ -23,6 +24,7 @@ export function RevokeButton({ inviteId, call, keyPrefix, name, children }) {
 
   return (
     <>
+      {callStatus}
       <Button
         variant="destructive"
         label={t('action')}

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { AppText, Card, DividedList, Hint, ListRow } from '../../components/common';
 import { selectCurrentInvite } from '../../store';
 import { useArticleLink } from '../faq/useArticleLink';
-import { CallStatus } from './CallStatus';
 import { InviteStatusBadge } from './InviteStatusBadge';
 import { ReviewNotice } from './ReviewNotice';
 import { RevokeButton } from './RevokeButton';
@@ -48,7 +47,6 @@ export function SharingSections({ partner }) {
           <ArticleRow articleId="endSharing" />
         </DividedList>
       </Card>
-      <CallStatus call={revokeCall} action="endSharing" />
       {invite && (
         <RevokeButton inviteId={invite.id} call={revokeCall} keyPrefix="end" name={name}>
           {Object.entries(ICON_BY_CONSEQUENCE).map(([consequence, icon]) => (

@@ -129,6 +129,18 @@ test('choosing a strategy on the partner’s scenario saves a copy', async ({ op
   await expect(page.getByRole('radio', { name: 'Conventional' })).toBeChecked();
 });
 
+test('the headers and the cells of the table scroll sideways together', async ({ openPhone }) => {
+  const page = await openIncomeTab(openPhone, await seedPlan(EARLY_RETIREES));
+  await openAnnualTable(page);
+  const getHeader = (column) => page.getByRole('button', { name: `Explain ${column}` });
+
+  await pressButton(page, 'Swipe for taxes and balance');
+  await expect(getHeader('Ending balance')).toBeInViewport({ ratio: 0.99 });
+
+  await getHeader('401(k) and IRA').scrollIntoViewIfNeeded();
+  await expect(getCell(page, '401(k) and IRA', 2027)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('the table below the strategies keeps its headers in view', async ({ openPhone }) => {
   const page = await openIncomeTab(openPhone, await seedPlan(EARLY_RETIREES));
   await getVisibleText(page, 'Three ways to draw').hover();

@@ -52,9 +52,12 @@ export function explainDepletion(context) {
   const { depletionYear, endYear, youngestPersonId, netWorthAtEnd } = keyFigures;
   const isDepleted = depletionYear !== null;
   return {
-    title: t('titles.depletion', { name: getName(youngestPersonId) }),
-    figure: formatDepletionAge(projection),
-    sentence: t(isDepleted ? 'signal.depleted' : 'signal.lasts', { endYear, depletionYear }),
+    title: t('titles.depletion'),
+    figure: t('signal.age', { age: formatDepletionAge(projection) }),
+    sentence: [
+      t(isDepleted ? 'signal.depleted' : 'signal.lasts', { endYear, depletionYear }),
+      t('signal.ageOwner', { name: getName(youngestPersonId) }),
+    ].join(' '),
     groups: [
       isDepleted ? createDepletionGroup(context) : createRollForwardGroup(context, netWorthAtEnd),
     ],

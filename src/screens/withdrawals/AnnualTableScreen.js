@@ -15,14 +15,15 @@ import { ScrollHint } from './table/ScrollHint';
 import { TableBody } from './table/TableBody';
 import { TableHeader } from './table/TableHeader';
 import { TableNotes } from './table/TableNotes';
-import { useScrollPosition, useTable } from './table/useTable';
+import { useTable } from './table/useTable';
+import { useScrollPosition } from './useScrollPosition';
 
 /** The notices of data that the figures leave out. Only their titles fit above the table. */
 const OMISSION_NOTICE_IDS = ['hiddenAssets', 'stateTax', 'leftOut'];
 
 function FullScreenTable({ plan, projection, onExplain }) {
   const table = useTable(plan, projection);
-  const { offset, onScroll } = useScrollPosition('y');
+  const { offset, onScroll } = useScrollPosition();
   const notices = usePlanNotices().filter(({ id }) => OMISSION_NOTICE_IDS.includes(id));
 
   return (

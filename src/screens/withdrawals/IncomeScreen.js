@@ -4,14 +4,14 @@ import Animated from 'react-native-reanimated';
 import { Screen, SegmentedControl } from '../../components/common';
 import { ScenarioPicker } from '../shared/ScenarioPicker';
 import { SocialSecurityPanel } from '../socialSecurity/SocialSecurityPanel';
-import { useScrollPosition } from './table/useTable';
+import { useScrollPosition } from './useScrollPosition';
 import { WithdrawalsPanel } from './WithdrawalsPanel';
 
 const SEGMENTS = ['withdrawals', 'socialSecurity'];
 
 export function IncomeScreen({ navigation, route }) {
   const { t } = useTranslation('withdrawals');
-  const { offset, onScroll } = useScrollPosition('y');
+  const { offset, onScroll } = useScrollPosition();
   const segment = route.params?.segment ?? 'withdrawals';
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Metric, Touchable } from '../../components/common';
 import { useAppTheme } from '../../components/theme/useAppTheme';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
-import { radii, spacing } from '../../constants/theme';
+import { radii, spacing, typography } from '../../constants/theme';
 import { formatCompactCurrency } from '../../utils/format';
 import { formatDepletionAge } from '../explanations/outlookBuilders';
 
@@ -55,10 +55,11 @@ export function StrategyColumn({ result, dollarMode, isSelected, onSelect, onExp
           color={isSelected ? 'primary' : 'outline'}
         />
         <AppText
-          variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+          variant="bodyStrong"
           color={isSelected ? 'primary' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={isNarrow && styles.narrowName}
         >
           {name}
         </AppText>
@@ -81,6 +82,7 @@ export function StrategyColumn({ result, dollarMode, isSelected, onSelect, onExp
 
 const styles = StyleSheet.create({
   column: { paddingBottom: 2, borderWidth: 2, borderRadius: radii.panel },
+  narrowName: { fontSize: typography.labelSmall.fontSize },
   equal: { flex: 1 },
   radio: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   metric: { justifyContent: 'center', marginHorizontal: 2, paddingVertical: 5, borderTopWidth: 1 },

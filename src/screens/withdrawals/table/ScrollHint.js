@@ -12,16 +12,15 @@ const TRACK_WIDTH = 56;
 export function ScrollHint({ table }) {
   const { t } = useTranslation('withdrawals');
   const { colors } = useAppTheme();
-  const { layout, viewportWidth, columnsRef, horizontalScroll } = table;
-  const { offset } = horizontalScroll;
+  const { layout, viewportWidth, horizontalOffset, scrollToLastColumn } = table;
   const scale = TRACK_WIDTH / layout.columnsWidth;
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() * scale }],
+    transform: [{ translateX: horizontalOffset.get() * scale }],
   }));
   if (viewportWidth >= layout.columnsWidth) return null;
 
   return (
-    <Touchable feedback="fade" onPress={() => columnsRef.current.scrollToEnd()} style={styles.hint}>
+    <Touchable feedback="fade" onPress={scrollToLastColumn} style={styles.hint}>
       <View style={[styles.track, { backgroundColor: colors.divider }]}>
         <Animated.View
           style={[

@@ -32,7 +32,7 @@ function useMountedRange(scrollOffset, bodyTop) {
  * shared offset of the enclosing vertical scroll view, in whose content the body starts at `top`.
  */
 export function TableBody({ table, scrollOffset, top = 0, onExplain }) {
-  const { layout, people, dollarMode, columnsRef, horizontalScroll, onViewportLayout } = table;
+  const { layout, people, dollarMode, bodyScrollProps, onViewportLayout } = table;
   const borderColor = useColor('divider');
   const isMounted = useMountedRange(scrollOffset, top);
   const rows = layout.rows.filter(isMounted);
@@ -51,12 +51,7 @@ export function TableBody({ table, scrollOffset, top = 0, onExplain }) {
         ))}
       </View>
       <Animated.ScrollView
-        ref={columnsRef}
-        horizontal
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={horizontalScroll.onScroll}
+        {...bodyScrollProps}
         onLayout={onViewportLayout}
         contentContainerStyle={[styles.columns, { width: layout.columnsWidth }]}
       >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { AppText, Icon, Touchable } from '../../../components/common';
 import { useAppTheme } from '../../../components/theme/useAppTheme';
@@ -19,7 +19,7 @@ function HeaderCell({ name, align, onExplain, style }) {
       style={[styles.cell, style]}
     >
       <AppText
-        variant="captionStrong"
+        variant="caption"
         color="textSecondary"
         align={align}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -32,12 +32,10 @@ function HeaderCell({ name, align, onExplain, style }) {
   );
 }
 
-/** The column headers of `table`, the result of `useTable`. They follow its horizontal scroll. */
+/** The column headers of `table`, the result of `useTable`. They scroll sideways with its body. */
 export function TableHeader({ table, onExplain }) {
   const { colors } = useAppTheme();
   const { columns, columnsWidth, yearWidth, headerHeight } = table.layout;
-  const { offset } = table.horizontalScroll;
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offset.get() }] }));
   const borderColor = colors.divider;
 
   return (
@@ -52,29 +50,29 @@ export function TableHeader({ table, onExplain }) {
         onExplain={onExplain}
         style={[styles.yearCell, { width: yearWidth, borderColor }]}
       />
-      <View style={styles.viewport}>
-        <Animated.View style={[styles.columns, { width: columnsWidth }, scrollStyle]}>
-          {columns.map(({ name, width }) => (
-            <HeaderCell
-              key={name}
-              name={name}
-              align="right"
-              onExplain={onExplain}
-              style={[styles.amountCell, { width }]}
-            />
-          ))}
-        </Animated.View>
-      </View>
+      <Animated.ScrollView
+        {...table.headerScrollProps}
+        contentContainerStyle={[styles.columns, { width: columnsWidth }]}
+      >
+        {columns.map(({ name, width }) => (
+          <HeaderCell
+            key={name}
+            name={name}
+            align="right"
+            onExplain={onExplain}
+            style={[styles.amountCell, { width }]}
+          />
+        ))}
+      </Animated.ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', borderTopWidth: 1, borderBottomWidth: 1 },
-  viewport: { flex: 1, overflow: 'hidden' },
-  columns: { flexDirection: 'row', minWidth: '100%', height: '100%' },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingRight: 7 },
+  columns: { flexGrow: 1 },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingRight: 7 },
   yearCell: { paddingLeft: spacing.md, borderRightWidth: 1 },
-  amountCell: { flexGrow: 1, justifyContent: 'flex-end' },
+  amountCell: { flexGrow: 1, justifyContent: 'flex-end', paddingLeft: 6 },
   title: { flexShrink: 1 },
 });

@@ -89,9 +89,10 @@ export const MilestoneRow = memo(function MilestoneRow({ milestone, height, peop
   const person = people.find(({ id }) => id === personId);
   const { color, container } = TONES[person?.role ?? 'red'];
   const backgroundColor = useColor(container);
+  const borderColor = useColor('surface');
 
   return (
-    <View style={[styles.milestone, { top, height, backgroundColor }]}>
+    <View style={[styles.milestone, { top, height, backgroundColor, borderColor }]}>
       <Icon name={MILESTONE_ICONS[type]} size={15} color={color} />
       <CellText
         variant="captionStrong"
@@ -120,6 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    borderBottomWidth: 1,
     pointerEvents: 'none',
   },
   milestoneText: { flexShrink: 1 },

@@ -6,9 +6,9 @@ import { convertAmount, YEAR_FIGURES } from '../../explanations/yearFigures';
 export const MAX_FONT_SCALE = 1.6;
 
 const SIZES = { yearWidth: 72, headerHeight: 50, rowHeight: 46, milestoneHeight: 28 };
-const MIN_COLUMN_WIDTH = 84;
+const MIN_COLUMN_WIDTH = 87;
 const CHARACTER_WIDTH = 9;
-const CELL_PADDING = 14;
+const CELL_PADDING = 16;
 const REQUIRED_COLUMNS = ['federalTax', 'stateTax', 'healthCost', 'netWorth'];
 
 /** Returns `{ name, width }` for the required columns and each that holds an amount. */

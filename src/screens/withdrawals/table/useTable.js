@@ -1,19 +1,33 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import {
+  scrollTo,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
 import { useMeasuredWidth } from '../../../components/charts/useMeasuredWidth';
 import { selectDollarMode } from '../../../store';
 import { createTableLayout } from './tableLayout';
 
-/** Returns a shared value, and the `onScroll` handler that writes the offset on `axis` to it. */
-export function useScrollPosition(axis) {
-  const offset = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler((event) => {
-    offset.set(event.contentOffset[axis]);
+/** Returns the props of a horizontal scroll view that sets `offset` and moves `linkedRef` along. */
+function useLinkedScrollProps(ref, linkedRef, offset) {
+  const onScroll = useAnimatedScrollHandler(({ contentOffset: { x } }) => {
+    // The event that scrollTo causes in the linked view repeats the offset, and must not bounce back.
+    if (Math.abs(x - offset.get()) < 1) return;
+    offset.set(x);
+    scrollTo(linkedRef, x, 0, false);
   });
-  return { offset, onScroll };
+  return {
+    ref,
+    onScroll,
+    horizontal: true,
+    bounces: false,
+    showsHorizontalScrollIndicator: false,
+    scrollEventThrottle: 16,
+  };
 }
 
 /** Returns the state that the header, the body and the scroll hint of one annual table share. */
@@ -25,6 +39,9 @@ export function useTable(plan, projection) {
     [plan, projection, dollarMode, fontScale],
   );
   const [viewportWidth, onViewportLayout] = useMeasuredWidth();
+  const horizontalOffset = useSharedValue(0);
+  const headerRef = useAnimatedRef();
+  const bodyRef = useAnimatedRef();
 
   return {
     people: plan.people,
@@ -32,7 +49,9 @@ export function useTable(plan, projection) {
     layout,
     viewportWidth,
     onViewportLayout,
-    columnsRef: useAnimatedRef(),
-    horizontalScroll: useScrollPosition('x'),
+    horizontalOffset,
+    headerScrollProps: useLinkedScrollProps(headerRef, bodyRef, horizontalOffset),
+    bodyScrollProps: useLinkedScrollProps(bodyRef, headerRef, horizontalOffset),
+    scrollToLastColumn: () => bodyRef.current.scrollToEnd(),
   };
 }

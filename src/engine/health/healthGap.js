@@ -2,6 +2,7 @@ import {
   countMonthsBefore,
   getMedicareStartMonth,
   getYearOfMonth,
+  MEDICARE_AGE,
   MONTHS_PER_YEAR,
 } from '../dates';
 import { resolveAssumptions } from '../projection/assumptions';
@@ -147,4 +148,11 @@ export function getHealthGapDefaults(plan, { years }) {
     magiYear: row.year,
     premiumMonthly: resolveAssumptions(plan).benchmarkPremiumMonthly,
   };
+}
+
+/** Returns whether someone is still working and under 65, so that retiring could open a gap. */
+export function canRetireBeforeMedicare(plan) {
+  return plan.people
+    .map((record) => resolvePerson(record, plan))
+    .some(({ hasRetired, currentAge }) => !hasRetired && currentAge < MEDICARE_AGE);
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { EmptyState, Screen } from '../../components/common';
 import { CurrencyField } from '../../components/forms';
-import { estimateHealthGap, getHealthGapDefaults } from '../../engine';
+import { canRetireBeforeMedicare, estimateHealthGap, getHealthGapDefaults } from '../../engine';
 import { selectActivePlan, selectActiveProjection } from '../../store';
 import { createAmountSchema } from '../../utils/fieldSchemas';
 import { formatCurrency } from '../../utils/format';
@@ -32,11 +32,13 @@ export function HealthGapScreen({ navigation }) {
           icon="heart-pulse"
           title={t('healthGap.noGap.title')}
           message={t('healthGap.noGap.message', { scenarioName: plan.scenario.name })}
-          action={{
-            label: t('healthGap.noGap.action'),
-            variant: 'tonal',
-            onPress: () => navigation.navigate('Plan', { screen: 'Dashboard', pop: true }),
-          }}
+          action={
+            canRetireBeforeMedicare(plan) && {
+              label: t('healthGap.noGap.action'),
+              variant: 'tonal',
+              onPress: () => navigation.navigate('Plan', { screen: 'Dashboard', pop: true }),
+            }
+          }
         />
       </Screen>
     );

@@ -12,9 +12,10 @@ async function renderPanel(user) {
 }
 
 async function renderCouple(danaFields, luisFields) {
+  const { household, scenario } = DANA;
   const person = { ...DANA.person, ...danaFields };
   const partner = { ...LUIS.person, ...luisFields };
-  await renderPanel(await seedPlan({ ...DANA, person, partner }));
+  await renderPanel(await seedPlan({ household, scenario, person, partner }));
 }
 
 async function expectText(text) {

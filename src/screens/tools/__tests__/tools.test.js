@@ -96,7 +96,13 @@ describe('health gap', () => {
     ['TX', '15k', 'Too little income for a subsidy'],
     ['TX', '86,561', 'No subsidy at this income'],
   ])('in %s at %s says "%s"', async (stateCode, income, expectedTitle) => {
-    const user = await seedPlan({ ...DANA, household: { stateCode }, partner: LUIS.person });
+    const { scenario, person } = DANA;
+    const user = await seedPlan({
+      household: { stateCode },
+      scenario,
+      person,
+      partner: LUIS.person,
+    });
     await renderTools(user, /Health coverage gap/);
 
     await fillFields({ 'Household income a year': income });
@@ -104,10 +110,20 @@ describe('health gap', () => {
     await expectText(expectedTitle);
   });
 
-  it('has no calculator for a retirement at 65 or later', async () => {
+  it('leads to the sliders when retirement is planned after 65', async () => {
+    const person = { ...PRIYA.person, retireAge: 66 };
+    await renderTools(await seedPlan({ ...PRIYA, person }), /Health coverage gap/);
+
+    await pressButton('Try retiring earlier');
+
+    expect(await screen.findByLabelText('Retirement age for Priya')).toBeOnTheScreen();
+  });
+
+  it('suggests no earlier retirement to a person past 65', async () => {
     await renderTools(await seedPlan(RETIREE), /Health coverage gap/);
 
     await expectText('No gap to cover');
+    expect(screen.queryByText('Try retiring earlier')).toBeNull();
   });
 });
 

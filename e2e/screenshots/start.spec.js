@@ -3,6 +3,8 @@ import { captureScreen } from '../support/captureScreen';
 import { acceptDisclaimer, fillAboutYou, fillFields, toggleSwitch } from '../support/onboarding';
 import { expect, getField, getVisibleText, openLink, pressButton, test } from '../support/phone';
 
+const FAULT_TIMEOUT_MS = 60000;
+
 test('signed-out screens', async ({ openPhone }) => {
   const page = await openPhone();
   await expect(getVisibleText(page, 'Twoward')).toBeVisible();
@@ -54,4 +56,17 @@ test('onboarding', async ({ openPhone }) => {
   await pressButton(page, 'Create my plan');
   await expect(getVisibleText(page, 'Waiting for a connection')).toBeVisible();
   await captureScreen(page, 'onboarding-queued');
+
+  await page.route('**/createHousehold', (route) => route.fulfill({ status: 500 }));
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, 'We couldn’t create your plan')).toBeVisible({
+    timeout: FAULT_TIMEOUT_MS,
+  });
+  await captureScreen(page, 'onboarding-failed');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await pressButton(page, /Add Social Security/);
+  await toggleSwitch(page, 'Already receiving');
+  await captureScreen(page, 'settings-benefits');
 });

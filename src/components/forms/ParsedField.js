@@ -49,7 +49,7 @@ export function ParsedField({ name, valueType, ...inputProps }) {
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus={!error}
+      selectTextOnFocus
       {...returnKeyProps}
       {...inputProps}
     />

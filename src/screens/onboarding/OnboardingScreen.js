@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { HeaderTitle, StepIndicator } from '../../components/common';
+import { HeaderBannerContext, HeaderTitle, StepIndicator } from '../../components/common';
 import { useAndroidBackButton } from '../../components/common/useAndroidBackButton';
 import { FormScreen, useAppForm } from '../../components/forms';
 import { createHousehold, selectQueuedCallId, selectToday } from '../../store';
@@ -40,7 +40,14 @@ export function OnboardingScreen() {
     else setStepIndex(stepIndex + 1);
   }
 
-  if (callId) return <PendingPlan callId={callId} />;
+  if (callId) {
+    // The header's sync banner would repeat the state and the actions of this screen.
+    return (
+      <HeaderBannerContext value={null}>
+        <PendingPlan callId={callId} />
+      </HeaderBannerContext>
+    );
+  }
 
   return (
     <FormScreen

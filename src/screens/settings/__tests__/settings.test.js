@@ -157,3 +157,20 @@ describe('Profile', () => {
     expect(await screen.findByText('This person is no longer in your plan')).toBeOnTheScreen();
   });
 });
+
+describe('Benefits', () => {
+  it('stores a current benefit as the benefit at full retirement age', async () => {
+    const person = { ...PRIYA.person, birthDate: '1962-06-15', ssPiaMonthly: 0 };
+    const user = await seedPlan({ ...PRIYA, person, accounts: [] });
+    const { services } = await renderApp({ user });
+    await pressButton(/Add Social Security/);
+    await pressControl('switch', 'Already receiving');
+    await fillFields({ 'Monthly benefit today': '2,100', 'Age benefits started': '62' });
+    await pressButton('Save');
+    await expectStoredFields(services, user, ['people', user.holderIds.self], {
+      hasClaimedSocialSecurity: true,
+      ssClaimAge: 62,
+      ssPiaMonthly: 3000,
+    });
+  });
+});

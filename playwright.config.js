@@ -4,7 +4,7 @@ import { LAUNCH_OPTIONS } from './e2e/support/browser';
 
 const PREVIEW_PORT = 4173;
 // Set E2E_BASE_URL to test a preview that is already running, such as that of `npm run dev`.
-const { E2E_BASE_URL } = process.env;
+const E2E_BASE_URL = process.env.E2E_BASE_URL;
 
 export default defineConfig({
   outputDir: 'build/test-results',

@@ -2,3 +2,14 @@
 export function getAnswer(page, label) {
   return page.getByRole('button', { name: new RegExp(`^${label}, (?!Working it out)`) });
 }
+
+/** Returns the accessible name of the answer `label`, without that label. */
+export async function readAnswer(page, label) {
+  const name = await getAnswer(page, label).getAttribute('aria-label');
+  return name.slice(label.length + 2);
+}
+
+/** Locates the Dashboard's signal while it reads `signalText`. */
+export function getSignal(page, signalText) {
+  return page.getByRole('button', { name: new RegExp(`^(${signalText})\\.`) });
+}

@@ -21,3 +21,7 @@ const MESSAGE_KEY_BY_CODE = {
 export function getAuthErrorMessage(error) {
   return i18n.t(`auth:errors.${MESSAGE_KEY_BY_CODE[error.code] ?? 'unknown'}`);
 }
+
+export function isWrongCredentialError(error) {
+  return MESSAGE_KEY_BY_CODE[error.code] === 'wrongCredentials';
+}

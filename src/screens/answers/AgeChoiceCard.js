@@ -19,29 +19,37 @@ function describeNeighbor(t, map, ages, trial) {
   return neighbor ? t(`map.${direction}.${neighbor.signal}`, { context }) : '';
 }
 
-/** The selected `ages` of `personIds` with the signal of `trial`, and Save once they have moved. */
-export function AgeChoiceCard({ plan, personIds, ages, map, trial, dollarMode }) {
+/** The selected `ages` of `personIds` with their signal on `map`, and Save once they have moved. */
+export function AgeChoiceCard({ plan, personIds, ages, map, dollarMode }) {
   const { t } = useTranslation('answers');
   const hasDraft = useSelector(selectHasDraftRetireAges);
   const isNarrow = useNarrowLayout();
+  const trial = findTrial(map, ages);
 
   return (
     <Card style={styles.card}>
       <View accessible style={styles.row}>
-        {!isNarrow && <IconContainer name={SIGNAL_ICONS[trial.signal]} tone={trial.signal} />}
+        {!isNarrow && (
+          <IconContainer
+            name={SIGNAL_ICONS[trial?.signal] ?? 'view-grid-outline'}
+            tone={trial?.signal}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="caption" color="textSecondary">
             {t('map.choice')}
           </AppText>
           <AppText variant="titleMedium">{describeAges(plan, personIds, ages)}</AppText>
         </View>
-        <SignalBadge signal={trial.signal} />
+        {trial && <SignalBadge signal={trial.signal} />}
       </View>
       <AppText color="textSecondary" aria-live="polite">
-        {t('map.choiceSummary', {
-          outcome: describeOutcome(trial, dollarMode),
-          neighbor: describeNeighbor(t, map, ages, trial),
-        })}
+        {!map && t('pending')}
+        {trial &&
+          t('map.choiceSummary', {
+            outcome: describeOutcome(trial, dollarMode),
+            neighbor: describeNeighbor(t, map, ages, trial),
+          })}
       </AppText>
       {hasDraft && <UnsavedAgesBar />}
     </Card>

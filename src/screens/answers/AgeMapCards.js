@@ -11,7 +11,7 @@ import { selectDollarMode, selectRetireAges, setDraftRetireAges } from '../../st
 import { formatCellAmount } from '../../utils/format';
 import { AgeChoiceCard } from './AgeChoiceCard';
 import { findTrial, getCellAges, listPersonIds } from './ageMapCells';
-import { describeOutcome, getShortName } from './trialText';
+import { describeOutcome, getPersonName } from './trialText';
 import { useAgeMap } from './useAgeMap';
 
 /** The grid for `plan`, a saved scenario in which someone's retirement age is adjustable. */
@@ -22,7 +22,6 @@ export function AgeMapCards({ plan }) {
   const ages = useSelector(selectRetireAges);
   const { axes, map, recenter } = useAgeMap(plan, ages);
   const { endYear, youngest } = createTimeline(plan);
-  const selectedTrial = findTrial(map, ages);
 
   function describeAxis({ personId, ages: axisAges }) {
     const { displayLabel, role } = plan.people.find(({ id }) => id === personId);
@@ -59,21 +58,18 @@ export function AgeMapCards({ plan }) {
           {t('map.caption', {
             context: plan.people.length > 1 ? 'couple' : undefined,
             dollars: t(`withdrawals:dollars.${dollarMode}`),
-            name: getShortName(plan, youngest.id),
+            name: getPersonName(plan, youngest.id),
             year: endYear,
           })}
         </AppText>
       </Card>
-      {selectedTrial && (
-        <AgeChoiceCard
-          plan={plan}
-          personIds={listPersonIds(axes)}
-          ages={ages}
-          map={map}
-          trial={selectedTrial}
-          dollarMode={dollarMode}
-        />
-      )}
+      <AgeChoiceCard
+        plan={plan}
+        personIds={listPersonIds(axes)}
+        ages={ages}
+        map={map}
+        dollarMode={dollarMode}
+      />
       {recenter && (
         <Button
           variant="tonal"

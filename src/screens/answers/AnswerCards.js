@@ -26,7 +26,7 @@ const AnswerList = memo(function AnswerList({ plan, projection, answers }) {
 
   const limitItems = listLimitItems(plan, answers);
   const fixItems = projection.signal === 'green' ? [] : listFixItems(plan, answers);
-  const whatIfItems = listWhatIfItems(plan, answers);
+  const whatIfItems = listWhatIfItems(plan, answers, dollarMode);
   const openItem = [...limitItems, ...fixItems, ...whatIfItems].find(({ id }) => id === openId);
   if (openId !== null && !openItem) setOpenId(null);
   const workerCount = listAdjustablePeople(plan).length;
@@ -38,7 +38,6 @@ const AnswerList = memo(function AnswerList({ plan, projection, answers }) {
     <AnswerRow
       key={item.id}
       item={item}
-      dollarMode={dollarMode}
       onExplain={() => setOpenId(item.id)}
       onTry={getTryHandler(item)}
     />

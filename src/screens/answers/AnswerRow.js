@@ -7,7 +7,6 @@ import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { radii, sizes, spacing, typography } from '../../constants/theme';
 import { PendingBar } from './PendingBar';
-import { describeOutcome } from './trialText';
 
 function TryButton({ name, onPress }) {
   const { t } = useTranslation('answers');
@@ -25,7 +24,7 @@ function TryButton({ name, onPress }) {
 }
 
 /** Reserves its height from the font scale alone, so that a result never moves the layout. */
-function ResultLine({ item, detail }) {
+function ResultLine({ item }) {
   const { fontScale } = useWindowDimensions();
   const isStacked = useStackedLayout();
   const { titleLarge, body } = typography;
@@ -51,7 +50,7 @@ function ResultLine({ item, detail }) {
             numberOfLines={1}
             style={styles.shrink}
           >
-            {detail}
+            {item.detail}
           </AppText>
         </View>
       )}
@@ -60,13 +59,12 @@ function ResultLine({ item, detail }) {
 }
 
 /** One answer. A press calls `onExplain`; `onTry`, if given, replaces the chevron with a button. */
-export function AnswerRow({ item, dollarMode, onExplain, onTry }) {
+export function AnswerRow({ item, onExplain, onTry }) {
   const { t } = useTranslation('answers');
   const isStacked = useStackedLayout();
   const isNarrow = useNarrowLayout();
-  const detail =
-    item.changedPlan && item.trial ? describeOutcome(item.trial, dollarMode) : item.detail;
-  const result = item.isPending ? [t('pending')] : [item.emptyText, item.value, detail];
+  const labelVariant = isNarrow ? 'caption' : 'body';
+  const result = item.isPending ? [t('pending')] : [item.emptyText, item.value, item.detail];
 
   return (
     <View style={styles.row}>
@@ -85,7 +83,7 @@ export function AnswerRow({ item, dollarMode, onExplain, onTry }) {
         <View style={styles.text}>
           <View style={styles.label}>
             <AppText
-              variant={item.changedPlan ? 'bodyStrong' : 'body'}
+              variant={item.changedPlan ? 'bodyStrong' : labelVariant}
               color={item.changedPlan ? 'text' : 'textSecondary'}
               style={styles.shrink}
             >
@@ -93,7 +91,7 @@ export function AnswerRow({ item, dollarMode, onExplain, onTry }) {
             </AppText>
             <Icon name="information-outline" size={17} />
           </View>
-          <ResultLine item={item} detail={detail} />
+          <ResultLine item={item} />
         </View>
         {!onTry && (
           <View style={styles.chevron}>

@@ -21,8 +21,8 @@ export function AnswerSheet({ item, onTry, onClose, ...comparisonProps }) {
   ];
 
   const explanation = {
-    title: item.title ?? item.label,
-    figure: item.value ?? item.emptyText,
+    title: item.title ?? item.emptyText ?? item.label,
+    figure: item.value,
     sentence: item.isPending ? t('pending') : item.sentence,
     tip: item.tip,
     article,
@@ -33,8 +33,13 @@ export function AnswerSheet({ item, onTry, onClose, ...comparisonProps }) {
     <ExplanationSheet explanation={explanation} onClose={onClose}>
       {trial && <TrialComparison item={item} {...comparisonProps} />}
       {trial?.patch && !onTry && <Hint icon="check-circle-outline">{t('try.applied')}</Hint>}
-      {onTry && isSharing && (
-        <Hint icon="eye-outline">{t('try.shared', { name: partner?.displayLabel })}</Hint>
+      {onTry && (
+        <Hint icon="layers-plus">
+          {t('try.saves', {
+            name: partner?.displayLabel,
+            context: isSharing ? 'shared' : undefined,
+          })}
+        </Hint>
       )}
     </ExplanationSheet>
   );

@@ -48,13 +48,14 @@ export function TrialComparison({ item, plan, projection, currentTrial, dollarMo
           {t(`dashboard:dollars.caption.${dollarMode}`)}
         </AppText>
         <ChartLegend
+          style={styles.legend}
           items={[
             { label: trialLabel, shape: 'line' },
             { label: currentLabel, shape: 'dashed' },
           ]}
         />
       </View>
-      <InsetPanel>
+      <InsetPanel style={styles.panel}>
         <DividedList inset={0}>
           <TrialRow label={trialLabel} trial={trial} dollarMode={dollarMode} />
           {neighbor && <TrialRow {...neighbor} dollarMode={dollarMode} />}
@@ -67,6 +68,14 @@ export function TrialComparison({ item, plan, projection, currentTrial, dollarMo
 
 const styles = StyleSheet.create({
   caption: { position: 'absolute', top: 0, right: 0 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  panel: { paddingVertical: spacing.xs },
+  legend: { marginTop: spacing.xs },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -5,7 +5,7 @@
 import { listAdjustablePeople, resolvePerson, RETIRE_AGE_RANGE } from '../../engine';
 import { i18n } from '../../i18n';
 import { formatCurrency } from '../../utils/format';
-import { describeAges, getShortName } from './trialText';
+import { describeAges, getPersonName } from './trialText';
 
 const AGE_LIMITS = { minimumAge: RETIRE_AGE_RANGE.min, maximumAge: RETIRE_AGE_RANGE.max };
 
@@ -23,7 +23,7 @@ function createItem({ id, icon, label = t(`${id}.label`) }, trial, describeTrial
 function getEarliestLabel(plan, personIds) {
   if (personIds.length === 2) return t('earliest.label', { context: 'both' });
   if (personIds.length === 0 || plan.people.length === 1) return t('earliest.label');
-  return t('earliest.label', { context: 'named', name: getShortName(plan, personIds[0]) });
+  return t('earliest.label', { context: 'named', name: getPersonName(plan, personIds[0]) });
 }
 
 function createEarliestItem(plan, answers) {
@@ -45,6 +45,7 @@ function createEarliestItem(plan, answers) {
     sentence: t('earliest.sentence', {
       ...AGE_LIMITS,
       year,
+      ages: describeAges(plan, personIds, patch.retireAges),
       context: previousTrial ? undefined : 'first',
     }),
     trialLabel: t('earliest.trial', { year }),
@@ -77,7 +78,7 @@ function createSpendingItem(answers) {
 function describeDelays(plan, { yearCount, delays }) {
   if (plan.people.length === 1) return undefined;
   if (delays.length === 1) {
-    return t('workLonger.forPerson', { name: getShortName(plan, delays[0].personId) });
+    return t('workLonger.forPerson', { name: getPersonName(plan, delays[0].personId) });
   }
   const isEqual = delays.every((delay) => delay.yearCount === yearCount);
   return t(isEqual ? 'workLonger.each' : 'workLonger.upToEach');

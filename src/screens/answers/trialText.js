@@ -1,17 +1,15 @@
 import { i18n } from '../../i18n';
 import { formatCompactCurrency } from '../../utils/format';
-import { truncateText } from '../../utils/truncateText';
+import { getShortName } from '../scenarios/describeScenario';
 
-const MAX_NAME_LENGTH = 12;
-
-export function getShortName({ people }, personId) {
-  return truncateText(people.find(({ id }) => id === personId).displayLabel, MAX_NAME_LENGTH);
+export function getPersonName({ people }, personId) {
+  return getShortName(people.find(({ id }) => id === personId));
 }
 
 /** Returns `Dana 61, Luis 59` for the people `personIds`. `ages` maps a person id to an age. */
 export function describeAges(plan, personIds, ages) {
   return personIds
-    .map((id) => i18n.t('dashboard:personAge', { name: getShortName(plan, id), age: ages[id] }))
+    .map((id) => i18n.t('dashboard:personAge', { name: getPersonName(plan, id), age: ages[id] }))
     .join(i18n.t('answers:separator'));
 }
 

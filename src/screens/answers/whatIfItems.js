@@ -1,7 +1,7 @@
 import { listWhatIfs } from '../../engine';
 import { i18n } from '../../i18n';
 import { formatPercent } from '../../utils/format';
-import { getShortName } from './trialText';
+import { describeOutcome, getPersonName } from './trialText';
 
 const t = i18n.getFixedT(null, 'answers');
 
@@ -22,13 +22,19 @@ const WHAT_IF_TYPES = {
   },
 };
 
+/** Returns the text that follows the signal badge, which already says that a red trial runs short. */
+function describeDetail(trial, dollarMode) {
+  if (trial.signal !== 'red') return describeOutcome(trial, dollarMode);
+  return t('scenarios:outcome.depleted', { year: trial.depletionYear });
+}
+
 /** Returns items as in answerItems.js. Each also has its `changedPlan` and an assumption `link`. */
-export function listWhatIfItems(plan, answers) {
+export function listWhatIfItems(plan, answers, dollarMode) {
   return listWhatIfs(plan).map(({ type, params, patch, plan: changedPlan }, index) => {
     const { icon, getRoute } = WHAT_IF_TYPES[type];
     const values = {
       ...params,
-      name: params.personId && getShortName(plan, params.personId),
+      name: params.personId && getPersonName(plan, params.personId),
       inflation: formatPercent(changedPlan.household.inflationPct),
     };
     const label = t(`whatIf.${type}.label`, values);
@@ -42,6 +48,7 @@ export function listWhatIfItems(plan, answers) {
       trial,
       trialLabel: patch ? t(`whatIf.${type}.scenarioName`) : t('whatIf.trial'),
       value: trial && t(`common:signal.${trial.signal}`),
+      detail: trial && describeDetail(trial, dollarMode),
       sentence: t(`whatIf.${type}.sentence`, values),
       tip: t('whatIf.tip'),
       changedPlan,

@@ -1,1 +1,7 @@
-export const userDataRoutes = [];
+import { ExportScreen } from './ExportScreen';
+import { UserDataScreen } from './UserDataScreen';
+
+export const userDataRoutes = [
+  { name: 'UserData', component: UserDataScreen, groups: ['detail'] },
+  { name: 'Export', component: ExportScreen, groups: ['detail'] },
+];

@@ -70,7 +70,7 @@ test('a plan that runs short, in a state without an estimate', async ({ openPhon
   await captureScreen(page, 'withdrawals-not-estimated');
 });
 
-test('the longest name and the largest amounts', async ({ openPhone }) => {
+test('the longest name and the largest amounts, offline', async ({ openPhone }) => {
   const sample = {
     ...EARLY_RETIREES,
     partner: {
@@ -82,6 +82,10 @@ test('the longest name and the largest amounts', async ({ openPhone }) => {
   const page = await openIncomeTab(openPhone, await seedPlan(sample));
   await expect(getVisibleText(page, 'Three ways to draw')).toBeVisible();
   await captureScreen(page, 'withdrawals-limits');
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Bracket fill' }).click();
+  await expect(getVisibleText(page, 'Waiting', { exact: true })).toBeVisible();
+  await captureScreen(page, 'withdrawals-offline');
   await openAnnualTable(page);
   await pressButton(page, 'Swipe for taxes and balance');
   await captureScreen(page, 'withdrawals-table-limits');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Card, SectionHeader } from '../../components/common';
@@ -13,21 +13,15 @@ import { TableHeader } from './table/TableHeader';
 import { TableNotes } from './table/TableNotes';
 import { useTable } from './table/useTable';
 
-function useLayoutTop(initialTop) {
-  const [top, setTop] = useState(initialTop);
-  return [top, (event) => setTop(event.nativeEvent.layout.y)];
-}
-
 /**
- * The annual table as a direct child of a scrolling `Screen`, whose shared `scrollOffset` keeps the
- * column headers below the screen's header bar.
+ * The annual table at `top` in the content of a scrolling `Screen`, whose shared `scrollOffset`
+ * keeps the column headers below the screen's header bar.
  */
-export function AnnualTableCard({ plan, projection, scrollOffset, onExplain }) {
+export function AnnualTableCard({ plan, projection, top, scrollOffset, onExplain }) {
   const { t } = useTranslation('withdrawals');
   const table = useTable(plan, projection);
-  const [cardTop, handleCardLayout] = useLayoutTop(useWindowDimensions().height);
-  const [headerTop, handleHeaderLayout] = useLayoutTop(0);
-  const tableTop = cardTop + headerTop;
+  const [introHeight, setIntroHeight] = useState(0);
+  const tableTop = top + introHeight;
   const { headerHeight, bodyHeight, rowHeight } = table.layout;
   const stickyStyle = useAnimatedStyle(() => {
     const overlap = scrollOffset.get() + BAR_UNDERLAP - tableTop;
@@ -35,11 +29,17 @@ export function AnnualTableCard({ plan, projection, scrollOffset, onExplain }) {
   });
 
   return (
-    <Card padding="none" onLayout={handleCardLayout} style={styles.card}>
-      <SectionHeader title={t('table.title')} right={<DollarModeToggle />} style={styles.heading} />
-      <TableNotes plan={plan} />
-      <ScrollHint table={table} />
-      <Animated.View onLayout={handleHeaderLayout} style={[styles.header, stickyStyle]}>
+    <Card padding="none" style={styles.card}>
+      <View onLayout={(event) => setIntroHeight(event.nativeEvent.layout.height)}>
+        <SectionHeader
+          title={t('table.title')}
+          right={<DollarModeToggle />}
+          style={styles.heading}
+        />
+        <TableNotes plan={plan} />
+        <ScrollHint table={table} />
+      </View>
+      <Animated.View style={[styles.header, stickyStyle]}>
         <TableHeader table={table} onExplain={onExplain} />
       </Animated.View>
       <TableBody

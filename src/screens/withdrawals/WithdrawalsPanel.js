@@ -1,5 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useExplanation } from '../explanations/useExplanation';
 import { PlanNotices } from '../shared/PlanNotices';
 import { AnnualTableCard } from './AnnualTableCard';
@@ -19,16 +22,25 @@ function WithdrawalCards({ comparison, scrollOffset }) {
     ]),
   );
   const { openExplanation, explanationSheet } = useExplanation(plan, projection, alternatives);
+  // Until the first layout, the table is taken to start just below the viewport.
+  const [tableTop, setTableTop] = useState(useWindowDimensions().height);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    setTableTop(layout.y + layout.height + spacing.md);
+  }
 
   return (
     <>
-      <StrategyCard comparison={comparison} onExplain={openExplanation} />
-      <SubsidyCard comparison={comparison} onExplain={openExplanation} />
-      <IncomeChartCard plan={plan} projection={projection} onExplain={openExplanation} />
-      <PlanNotices />
+      <View onLayout={handleLayout} style={styles.cards}>
+        <StrategyCard comparison={comparison} onExplain={openExplanation} />
+        <SubsidyCard comparison={comparison} onExplain={openExplanation} />
+        <IncomeChartCard plan={plan} projection={projection} onExplain={openExplanation} />
+        <PlanNotices />
+      </View>
       <AnnualTableCard
         plan={plan}
         projection={projection}
+        top={tableTop}
         scrollOffset={scrollOffset}
         onExplain={openExplanation}
       />
@@ -43,3 +55,7 @@ export function WithdrawalsPanel({ scrollOffset }) {
   if (comparison === null) return <NoAccountsState />;
   return <WithdrawalCards comparison={comparison} scrollOffset={scrollOffset} />;
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+});

@@ -55,6 +55,9 @@ test('a shared link opened while signed out survives creating an account', async
   await expectText(spousePage, SUCCESS_TEXT);
   await expectText(ownerPage, 'Accepted');
   await expectText(ownerPage, 'You and Luis now share this plan');
+  await pressButton(spousePage, /^Add your Social Security/);
+  await pressButton(spousePage, /^(Back|Close)$/);
+  await expectText(spousePage, SUCCESS_TEXT);
   await pressButton(spousePage, 'See your plan');
   await expect(spousePage.getByTestId('net-worth-curve')).toBeVisible();
   await spousePage.reload();
@@ -71,10 +74,10 @@ test('a solo plan moves in, and each reviews records in the other’s name', asy
   await openTab(spousePage, 'Accounts');
 
   await openLink(spousePage, `twoward://join/${code}`);
-  await expectText(spousePage, /replace yours, such as Nevada/);
+  await expectText(spousePage, 'Yours (such as Nevada');
   await pressButton(spousePage, 'Join the plan');
   await expectText(spousePage, SUCCESS_TEXT);
-  await pressButton(spousePage, 'Review your records');
+  await pressButton(spousePage, 'Review your entries');
   await pressButton(spousePage, 'Keep Her pension');
   await pressButton(spousePage, 'Done');
 
@@ -87,15 +90,18 @@ test('a solo plan moves in, and each reviews records in the other’s name', asy
     await expectText(spousePage, name);
   }
 
-  await pressButton(ownerPage, 'Review your records');
-  await expectText(ownerPage, '2 records are in Luis’s name');
+  await pressButton(ownerPage, 'Review your entries');
+  await expectText(ownerPage, '2 entries are in Luis’s name');
   await pressButton(ownerPage, 'Delete His 401(k)');
   await confirmDialog(ownerPage, 'Delete');
   await pressButton(ownerPage, 'Keep Hospital pension');
   await expectText(ownerPage, 'Nothing left to review');
 
   await callAsUser(owner, 'revokeInvite', { inviteId: code });
-  await expectText(ownerPage, '1 record is left out of your plan');
+  await openTab(ownerPage, 'More');
+  await expectText(ownerPage, 'Sharing has ended');
+  await pressButton(ownerPage, 'Review your entries');
+  await expectText(ownerPage, '1 entry is left out of your plan');
   await pressButton(ownerPage, 'Reassign Hospital pension');
   await pressButton(ownerPage, 'Dana (you)');
   await expectText(ownerPage, 'Nothing left to review');

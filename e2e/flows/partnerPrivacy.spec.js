@@ -9,6 +9,7 @@ import {
 } from '../support/deviceData';
 import { expectText, fillJoinSteps, openPartnerScreen } from '../support/partner';
 import { expect, getVisibleText, openTab, pressButton, signIn, test } from '../support/phone';
+import { logDecision } from '../support/scenarios';
 
 // With one private account, "Other assets" would equal its balance.
 const PRIVATE_ACCOUNTS = [
@@ -52,6 +53,13 @@ async function raiseVisibility(page, level) {
   await confirmDialog(page, 'Share');
 }
 
+/** A decision carries a snapshot of the accounts, so it could reveal them too. */
+async function logOwnDecision(page, title) {
+  await openTab(page, 'Scenarios');
+  await logDecision(page, DANA.scenario.name, { title, reason: 'It works.' });
+  await openTab(page, 'Accounts');
+}
+
 async function expectNoTrace(page, values) {
   await expect.poll(async () => findValues(await readStorage(page), values)).toEqual([]);
   await expect.poll(async () => findValues(await readMarkup(page), values)).toEqual([]);
@@ -72,6 +80,7 @@ function listPersonalValues({ person, accounts, scenarios }) {
 test('the partner’s phone receives only what each visibility level allows', async ({
   openPhone,
 }) => {
+  test.slow();
   const owner = await seedPlan({
     ...DANA,
     scenarios: [],
@@ -88,9 +97,10 @@ test('the partner’s phone receives only what each visibility level allows', as
 
   await test.step('private', async () => {
     await expectText(spousePage, 'Some partner assets are not shared');
+    await logOwnDecision(ownerPage, 'First decision');
     const totalBalance = OTHER_ASSETS_BALANCE + RAISED_ACCOUNT.balance;
     await expectReceived(spousePage, {
-      sharedValues: [DANA.person.birthDate],
+      sharedValues: [DANA.person.birthDate, 'First decision'],
       hiddenValues: [...PRIVATE_VALUES, ...DETAIL_VALUES, RAISED_ACCOUNT.balance, totalBalance],
     });
   });
@@ -99,8 +109,9 @@ test('the partner’s phone receives only what each visibility level allows', as
     await raiseVisibility(ownerPage, /^Total only/);
     await expectText(spousePage, '$158,263');
     await expectText(spousePage, '$773,776');
+    await logOwnDecision(ownerPage, 'Second decision');
     await expectReceived(spousePage, {
-      sharedValues: [RAISED_ACCOUNT.balance, OTHER_ASSETS_BALANCE],
+      sharedValues: [RAISED_ACCOUNT.balance, OTHER_ASSETS_BALANCE, 'Second decision'],
       hiddenValues: [...PRIVATE_VALUES, ...DETAIL_VALUES],
     });
   });
@@ -116,7 +127,13 @@ test('the partner’s phone receives only what each visibility level allows', as
     await pressButton(ownerPage, 'End sharing');
     await confirmDialog(ownerPage, 'End sharing');
     await expectText(spousePage, 'Sharing has ended');
-    await expectNoTrace(spousePage, ['Dana', ...DETAIL_VALUES, '158,263', OTHER_ASSETS_BALANCE]);
+    await expectNoTrace(spousePage, [
+      'Dana',
+      'First decision',
+      ...DETAIL_VALUES,
+      '158,263',
+      OTHER_ASSETS_BALANCE,
+    ]);
     expect(findValues(await readResponses(spousePage), PRIVATE_VALUES)).toEqual([]);
   });
 });

@@ -25,6 +25,12 @@ test('inviting', async ({ openPhone }) => {
   await openPartnerScreen(page);
   await captureState(page, 'Create invitation', 'none');
 
+  await page.route('**/createInvite', (route) => route.fulfill({ status: 500 }));
+  await pressButton(page, 'Create invitation');
+  await captureState(page, 'isn’t ready', 'faulted');
+  await pressButton(page, 'Discard');
+  await page.unrouteAll();
+
   const resumeCallable = await stallCallable(page, 'createInvite');
   await pressButton(page, 'Create invitation');
   await captureState(page, 'Still creating', 'slow');
@@ -77,8 +83,8 @@ test('joining with a plan, reviewing and separating', async ({ openPhone }) => {
   await captureState(spousePage, 'Dana share one plan', 'join-solo-success');
 
   await captureState(page, 'now share this plan', 'notice-started');
-  await pressButton(page, 'Review your records');
-  await captureState(page, 'records are in', 'review-joined');
+  await pressButton(page, 'Review your entries');
+  await captureState(page, 'entries are in', 'review-joined');
   await pressButton(page, 'Delete His 401(k)');
   await captureState(page, 'It leaves your plan', 'review-delete');
   await confirmDialog(page, 'Cancel');
@@ -89,7 +95,7 @@ test('joining with a plan, reviewing and separating', async ({ openPhone }) => {
   await confirmDialog(page, 'End sharing');
   await captureState(page, 'You no longer share', 'ended');
 
-  await pressButton(page, 'Review your records');
+  await pressButton(page, 'Review your entries');
   await captureState(page, 'left out of your plan', 'review-separated');
   await pressButton(page, 'Reassign His 401(k)');
   await captureState(page, 'Whose is', 'review-reassign');

@@ -72,7 +72,7 @@ export function InviteSections() {
         )}
       </Card>
       <ReviewNotice />
-      <SharingTerms title={t('terms.title', nameOptions)} />
+      <SharingTerms title={t('terms.title', nameOptions)} placeholderName={name} />
       <SharedAccountsCard title={t('accounts.title', nameOptions)} />
       <Card padding="rows">
         <ListRow

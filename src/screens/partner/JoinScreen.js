@@ -6,8 +6,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   acceptInvite,
   clearPendingInviteCode,
+  selectAppStatus,
   selectCurrentInvite,
-  selectHousehold,
+  selectIsSharing,
   selectPartnerPerson,
   selectUid,
 } from '../../store';
@@ -27,16 +28,16 @@ function selectJoinedPartner(state, code) {
   return hasJoined ? selectPartnerPerson(state) : null;
 }
 
-/** Leaves the screen if sharing ends while it still shows the partner. */
-function useLeaveOnSeparation(navigation, hasPartner) {
-  const hadPartnerRef = useRef(false);
-  const hasPlan = useSelector((state) => selectHousehold(state) !== null);
-  const isSolo = useSelector((state) => selectPartnerPerson(state) === null);
+/** Leaves the screen when sharing ends after a join, since the screen names the partner. */
+function useLeaveOnSeparation(navigation, isJoined) {
+  const wasJoinedRef = useRef(false);
+  const isSharing = useSelector(selectIsSharing);
+  const isReady = useSelector(selectAppStatus) === 'ready';
 
   useEffect(() => {
-    if (hadPartnerRef.current && hasPlan && isSolo) navigation.popTo('Tabs');
-    hadPartnerRef.current = hasPartner;
-  }, [hasPartner, hasPlan, isSolo, navigation]);
+    wasJoinedRef.current ||= isJoined;
+    if (wasJoinedRef.current && isReady && !isSharing) navigation.popTo('Tabs');
+  }, [isJoined, isReady, isSharing, navigation]);
 }
 
 /** `route.params.code` is the code from a link, or the last one that the user submitted. */
@@ -44,7 +45,7 @@ export function JoinScreen({ navigation, route }) {
   const { t } = useTranslation('partner');
   const dispatch = useDispatch();
   const code = route.params?.code ?? null;
-  const hasPlan = useSelector((state) => selectHousehold(state) !== null);
+  const hasPlan = useSelector(selectAppStatus) === 'ready';
   const partner = useSelector((state) => selectJoinedPartner(state, code));
   const lookup = useInviteLookup(code);
   const call = useQueuedCall('acceptInvite');
@@ -95,7 +96,12 @@ export function JoinScreen({ navigation, route }) {
   }
   const commonProps = { inviterName: lookup.inviterName, onClose: closeScreen };
   return hasPlan ? (
-    <JoinInvitation submitLabel={t('join.submit')} onSubmit={() => joinPlan()} {...commonProps} />
+    <JoinInvitation
+      title={t('join.invitation.screenTitle')}
+      submitLabel={t('join.submit')}
+      onSubmit={() => joinPlan()}
+      {...commonProps}
+    />
   ) : (
     <JoinSteps forms={forms} onJoin={joinPlan} {...commonProps} />
   );

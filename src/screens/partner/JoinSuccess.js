@@ -19,7 +19,7 @@ import { useHaptics } from '../../components/theme/haptics';
 import { spacing } from '../../constants/theme';
 import { dismissSharingChange, selectCurrentPerson, selectOwnAccounts } from '../../store';
 import { CoupleAvatars } from './CoupleAvatars';
-import { REVIEW_TAB_PARAMS, useReviewGroups } from './useReviewGroups';
+import { createReviewParams, useReviewGroups } from './useReviewGroups';
 
 export function JoinSuccess({ partner }) {
   const { t } = useTranslation('partner');
@@ -43,7 +43,10 @@ export function JoinSuccess({ partner }) {
   }, [dispatch]);
 
   const footer = reviewGroup ? (
-    <Button label={t('review.title')} onPress={() => navigation.popTo('Tabs', REVIEW_TAB_PARAMS)} />
+    <Button
+      label={t('review.title')}
+      onPress={() => navigation.popTo('Tabs', createReviewParams())}
+    />
   ) : (
     <Button label={getText('done')} onPress={openPlan} />
   );

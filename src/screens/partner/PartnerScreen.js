@@ -13,10 +13,13 @@ export function PartnerScreen({ navigation }) {
   const partner = useSelector((state) =>
     selectIsSharing(state) ? selectPartnerPerson(state) : null,
   );
+  const mode = partner ? 'sharing' : 'invite';
 
   return (
     <Screen
-      title={t(partner ? 'title.sharing' : 'title.invite')}
+      // The key resets the scroll offset when sharing starts or ends.
+      key={mode}
+      title={t(`title.${mode}`)}
       onBack={navigation.goBack}
       headerContent={<CoupleAvatars first={person} second={partner} />}
     >

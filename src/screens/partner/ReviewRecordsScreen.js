@@ -1,13 +1,12 @@
-import { Fragment, useEffect } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { AppText, Card, EmptyState, Screen } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
 import {
   deleteAccount,
   deleteCashFlow,
-  dismissSharingChange,
   saveAccount,
   saveCashFlow,
   selectPartnerPerson,
@@ -58,14 +57,8 @@ function CashFlowReview({ cause, cashFlow }) {
 
 export function ReviewRecordsScreen({ navigation }) {
   const { t } = useTranslation('partner');
-  const dispatch = useDispatch();
   const partner = useSelector(selectPartnerPerson);
   const groups = useReviewGroups();
-
-  // The header's notice has led here.
-  useEffect(() => {
-    dispatch(dismissSharingChange());
-  }, [dispatch]);
 
   return (
     <Screen title={t('review.title')} onBack={navigation.goBack}>

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Notice } from '../../components/common';
 import { dismissSharingChange, selectPartnerPerson, selectSharingChange } from '../../store';
-import { REVIEW_TAB_PARAMS, useReviewGroups } from './useReviewGroups';
+import { createReviewParams, useReviewGroups } from './useReviewGroups';
 
 const NOTICE_PROPS = {
   started: { tone: 'success' },
@@ -17,18 +17,20 @@ function ChangeNotice({ change }) {
   const navigation = useNavigation();
   const name = useSelector(selectPartnerPerson)?.displayLabel;
   const [reviewGroup] = useReviewGroups();
-  const reviewAction = {
-    label: t('review.title'),
-    onPress: () => navigation.navigate('Tabs', REVIEW_TAB_PARAMS, { pop: true }),
-  };
+  const dismissChange = () => dispatch(dismissSharingChange());
+
+  function openReview() {
+    dismissChange();
+    navigation.navigate('Tabs', createReviewParams(), { pop: true });
+  }
 
   return (
     <Notice
       {...NOTICE_PROPS[change]}
       title={t(`change.${change}.title`, { name })}
       message={t(`change.${change}.message`)}
-      action={reviewGroup && reviewAction}
-      onDismiss={() => dispatch(dismissSharingChange())}
+      action={reviewGroup && { label: t('review.title'), onPress: openReview }}
+      onDismiss={dismissChange}
     />
   );
 }

@@ -28,7 +28,17 @@ export function TopicCard({ title, keyPrefix, iconByTopic, values }) {
   );
 }
 
-/** What members of one plan see of each other. */
-export function SharingTerms({ title }) {
-  return <TopicCard title={title} keyPrefix="terms" iconByTopic={TERM_ICONS} />;
+/** What members see of each other. `placeholderName` names the person whom a joiner replaces. */
+export function SharingTerms({ title, placeholderName }) {
+  return (
+    <TopicCard
+      title={title}
+      keyPrefix="terms"
+      iconByTopic={{
+        ...TERM_ICONS,
+        ...(placeholderName && { placeholder: 'account-sync-outline' }),
+      }}
+      values={{ name: placeholderName }}
+    />
+  );
 }

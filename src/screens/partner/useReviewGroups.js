@@ -7,11 +7,13 @@ import {
   selectRecordsWithoutHolder,
 } from '../../store';
 
-/** The params of the route `Tabs` that open ReviewRecords above the Dashboard. */
-export const REVIEW_TAB_PARAMS = {
-  screen: 'Plan',
-  params: { screen: 'ReviewRecords', initial: false },
-};
+/**
+ * Returns the params of the route `Tabs` that open ReviewRecords above the Dashboard. A navigator
+ * ignores a params object that it has already handled, so each call needs a new one.
+ */
+export function createReviewParams() {
+  return { screen: 'Plan', params: { screen: 'ReviewRecords', initial: false } };
+}
 
 /**
  * Returns the non-empty groups of records that need a decision, each `{ cause, title, message,

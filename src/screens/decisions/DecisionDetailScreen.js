@@ -26,13 +26,11 @@ function FrozenFigures({ snapshot }) {
   const { t } = useTranslation('decisions');
   const dollarMode = useSelector(selectDollarMode);
   const currentYear = useSelector(selectStartYear);
-  const { signal, depletionYear } = snapshot.figures;
   const rows = listFigureRows([snapshot], { dollarMode }).map(({ id, label, caption, values }) => ({
     id,
     label: [label, caption].filter(Boolean).join(' · '),
     value: values[0],
   }));
-  const depletionRow = { id: 'depletion', label: t('entry.runsOut'), value: String(depletionYear) };
 
   return (
     <ValueCard
@@ -42,8 +40,8 @@ function FrozenFigures({ snapshot }) {
         dollars: describeDollars(snapshot, { dollarMode, currentYear }),
         year: snapshot.taxYear,
       })}
-      headerRight={<SignalBadge signal={signal} />}
-      rows={signal === 'red' ? [...rows, depletionRow] : rows}
+      headerRight={<SignalBadge signal={snapshot.figures.signal} />}
+      rows={rows}
     />
   );
 }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
 import { formatCurrency, formatPercent } from '../../utils/format';
-import { OtherAssetsRow } from '../accounts/PartnerView';
 import { RecordList, RecordRow, RowTags } from '../accounts/RowParts';
 import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../cashFlows/cashFlowTypes';
 import { describePeriod, getDuration } from '../cashFlows/period';
 import { formatYearlyAmount } from '../scenarios/assumptionRows';
-import { getShortName } from '../scenarios/describeScenario';
+import { findAuthor, getShortName } from '../scenarios/describeScenario';
 
 /** A row in the color of the holder of `record`, whom it names if there are two `people`. */
 function HeldRow({ record, people, captions, ...rowProps }) {
@@ -26,7 +25,19 @@ function HeldRow({ record, people, captions, ...rowProps }) {
 function AccountRow({ account, people }) {
   const { t } = useTranslation('decisions');
   const { name, type, balance, annualContribution, matchPct, returnPct } = account;
-  if (account.isOtherAssets) return <OtherAssetsRow balance={balance} />;
+  if (account.isOtherAssets) {
+    const owner = findAuthor(people, account.ownerId);
+    return (
+      <RecordRow
+        icon="dots-horizontal"
+        tone="neutral"
+        title={t('accounts:shared.otherAssets')}
+        amount={formatCurrency(balance)}
+      >
+        <RowTags captions={[getShortName(owner), t('accounts:shared.otherAssetsHint')]} />
+      </RecordRow>
+    );
+  }
 
   const typeName = t(`common:accountType.${type}`);
   const captions = account.isRedacted

@@ -21,7 +21,7 @@ import { useAddScenario } from './useScenarioActions';
 import { useScenarioPair } from './useScenarioPair';
 import { useScenarioResult } from './useScenarioResult';
 
-const CHART_HEIGHT = 196;
+const CHART_HEIGHT = 180;
 const POSITIONS = ['first', 'second'];
 
 function Comparison({ first, second, onSelectFirst, onSelectSecond }) {

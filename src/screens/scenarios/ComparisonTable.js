@@ -5,7 +5,10 @@ import { AppText, DividedList, KeyValueRow, Touchable } from '../../components/c
 import { useColor } from '../../components/theme/useAppTheme';
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
+
+// A longer word, such as `$1,000,000/yr`, would break inside a cell that is beside its label.
+const LONG_WORD_PATTERN = /\S{13}/;
 
 function RowLabel({ row, style }) {
   return (
@@ -67,12 +70,12 @@ function DifferenceCell({ row }) {
   );
 }
 
-function TableHeading({ columns, hasDifference, isNarrow }) {
+function TableHeading({ columns, hasDifference, isLabelAbove, labelStyle }) {
   const { t } = useTranslation('scenarios');
 
   return (
     <View aria-hidden style={[styles.row, styles.heading]}>
-      {!isNarrow && <View style={styles.label} />}
+      {!isLabelAbove && <View style={labelStyle} />}
       {columns.map((column, index) => (
         <View key={index} style={styles.cell}>
           <AppText
@@ -103,7 +106,9 @@ function TableHeading({ columns, hasDifference, isNarrow }) {
 export function ComparisonTable({ columns, rows, hasDifference = false, onExplain }) {
   const { t } = useTranslation('scenarios');
   const isStacked = useStackedLayout();
-  const isNarrow = useNarrowLayout();
+  const isLabelAbove =
+    useNarrowLayout() || rows.some(({ values }) => LONG_WORD_PATTERN.test(values.join(' ')));
+  const labelStyle = [styles.label, hasDifference && styles.figureLabel];
   const getPressHandler = (row, index) =>
     onExplain && row.values[index] ? () => onExplain(row.id, index) : undefined;
 
@@ -125,10 +130,10 @@ export function ComparisonTable({ columns, rows, hasDifference = false, onExplai
   );
 
   const renderRow = (row) => (
-    <View key={row.id} style={styles.bodyRow}>
-      {isNarrow && <RowLabel row={row} style={styles.labelAbove} />}
+    <View key={row.id}>
+      {isLabelAbove && <RowLabel row={row} style={styles.labelAbove} />}
       <View style={styles.row}>
-        {!isNarrow && <RowLabel row={row} style={styles.label} />}
+        {!isLabelAbove && <RowLabel row={row} style={labelStyle} />}
         {columns.map((column, index) => (
           <ValueCell
             key={index}
@@ -145,24 +150,30 @@ export function ComparisonTable({ columns, rows, hasDifference = false, onExplai
 
   return (
     <DividedList inset={0}>
-      {!isStacked && <TableHeading {...{ columns, hasDifference, isNarrow }} />}
+      {!isStacked && <TableHeading {...{ columns, hasDifference, isLabelAbove, labelStyle }} />}
       {rows.map(isStacked ? renderStackedRow : renderRow)}
     </DividedList>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 36 },
-  heading: { paddingVertical: spacing.xs },
-  bodyRow: { paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  heading: { minHeight: 36, paddingVertical: spacing.xs },
   stackedRow: { gap: spacing.xs, paddingVertical: spacing.md },
-  label: { flex: 1.3 },
+  label: { flex: 1, paddingVertical: spacing.xs },
+  figureLabel: { flex: 1.3 },
   labelAbove: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
+    marginBottom: -spacing.xs,
   },
   cell: { flex: 1, justifyContent: 'center' },
   differenceColumn: { minWidth: 74, alignItems: 'flex-end' },

@@ -18,19 +18,6 @@ import { findAuthor, getShortName } from './describeScenario';
 import { ScenarioSummary } from './ScenarioSummary';
 import { useScenarioResult } from './useScenarioResult';
 
-function AuthorLabel({ author, isOwn }) {
-  const { t } = useTranslation('scenarios');
-
-  return (
-    <View style={styles.author}>
-      <PersonAvatar name={author.displayLabel} role={author.role} size={20} />
-      <AppText variant="caption" color="textSecondary">
-        {isOwn ? t('list.byYou') : t('list.byPartner', { name: getShortName(author) })}
-      </AppText>
-    </View>
-  );
-}
-
 /** Projects `scenario` when it mounts, so a virtualized list projects only the rows it renders. */
 export const ScenarioCard = memo(function ScenarioCard({ scenario, isActive, onOpenMenu }) {
   const { t } = useTranslation('scenarios');
@@ -49,12 +36,21 @@ export const ScenarioCard = memo(function ScenarioCard({ scenario, isActive, onO
         style={styles.card}
       >
         <View style={styles.heading}>
-          <AppText variant="titleMedium" style={styles.name}>
-            {scenario.name}
-          </AppText>
+          <View style={styles.title}>
+            {author && <PersonAvatar name={author.displayLabel} role={author.role} size={22} />}
+            <AppText variant="titleMedium" style={styles.name}>
+              {scenario.name}
+            </AppText>
+          </View>
           {isActive && <StatusBadge label={t('list.active')} icon="check" tone="accent" />}
           {scenario.isBaseline && <StatusBadge label={t('list.baseline')} icon="flag" />}
-          {author && <AuthorLabel author={author} isOwn={scenario.isOwn} />}
+          {author && !scenario.isOwn && (
+            <StatusBadge
+              label={t('list.byPartner', { name: getShortName(author) })}
+              icon="lock-outline"
+              tone={author.role}
+            />
+          )}
           {isPending && <PendingBadge />}
         </View>
         <ScenarioSummary {...result} />
@@ -75,11 +71,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: 6,
     rowGap: spacing.xs,
-    paddingRight: spacing.xxl,
+    paddingRight: spacing.xl,
   },
   name: { flexShrink: 1 },
-  author: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   menuButton: { position: 'absolute', top: 6, right: 0 },
 });

@@ -25,6 +25,14 @@ function getCaption(figure, amounts) {
   return second ? getText('years', { first, second }) : String(first);
 }
 
+function listDepletionRows(sides) {
+  const values = sides.map(({ figures }) =>
+    figures.signal === 'red' ? String(figures.depletionYear) : null,
+  );
+  if (!values.some(Boolean)) return [];
+  return [{ id: 'depletion', label: getText('depletion'), values, difference: null }];
+}
+
 /**
  * Returns `{ id, label, caption, values, difference }` for each key figure that one of the one or
  * two `sides` has. A value is null outside its plan, and `difference` is the first less the second,
@@ -41,7 +49,7 @@ export function listFigureRows(sides, { dollarMode, isOverTime = false }) {
     'lifetimeTax',
   ].filter((figure) => figure && sides.some(({ figures }) => figures[figure]));
 
-  return figureNames.map((figure) => {
+  const amountRows = figureNames.map((figure) => {
     const amounts = sides.map(({ figures }) => figures[figure]);
     const [minuend, subtrahend] = isOverTime ? [amounts[1], amounts[0]] : amounts;
     return {
@@ -55,4 +63,5 @@ export function listFigureRows(sides, { dollarMode, isOverTime = false }) {
           : null,
     };
   });
+  return [...amountRows, ...listDepletionRows(sides)];
 }

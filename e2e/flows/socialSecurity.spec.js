@@ -1,7 +1,12 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { expect, getField, getVisibleText, pressButton, test } from '../support/phone';
-import { changePerson, getMatrixCells, openSocialSecurity } from '../support/toolScreens';
+import {
+  changePerson,
+  CLAIMED_PARTNER_SAMPLE,
+  getMatrixCells,
+  openSocialSecurity,
+} from '../support/toolScreens';
 
 async function openPanel(openPhone, user) {
   const page = await openPhone({ user });
@@ -50,17 +55,7 @@ test('a tap syncs the ages, and on a partner’s scenario saves a copy', async (
 });
 
 test('a partner who has claimed leaves the other’s open ages working', async ({ openPhone }) => {
-  const user = await seedPlan({
-    ...changePerson(DANA, { birthDate: '1963-03-09', retireAge: 64 }),
-    scenarios: [],
-    partner: {
-      ...LUIS.person,
-      birthDate: '1955-05-20',
-      isRetired: true,
-      hasClaimedSocialSecurity: true,
-      ssClaimAge: 64,
-    },
-  });
+  const user = await seedPlan(CLAIMED_PARTNER_SAMPLE);
   const page = await openPanel(openPhone, user);
 
   await expect(getMatrixCells(page)).toHaveCount(3);

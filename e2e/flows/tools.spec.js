@@ -1,13 +1,7 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { expect, getField, getVisibleText, pressButton, test } from '../support/phone';
-import { changePerson, openFromMore } from '../support/toolScreens';
-
-async function openTools(openPhone, user) {
-  const page = await openPhone({ user });
-  await openFromMore(page, 'Tools');
-  return page;
-}
+import { changePerson, openTools } from '../support/toolScreens';
 
 test('acceptance check 11: SEPP at 55 shows three methods and the lock warning', async ({
   openPhone,

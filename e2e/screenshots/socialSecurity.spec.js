@@ -2,7 +2,12 @@ import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
-import { changePerson, getMatrixCells, openSocialSecurity } from '../support/toolScreens';
+import {
+  changePerson,
+  CLAIMED_PARTNER_SAMPLE,
+  getMatrixCells,
+  openSocialSecurity,
+} from '../support/toolScreens';
 
 async function captureSheet(page, buttonName, name, closeName = 'Done') {
   await pressButton(page, buttonName);
@@ -46,17 +51,7 @@ test('a top-up, the earnings test and long names', async ({ openPhone }) => {
 });
 
 test('a partner who has claimed', async ({ openPhone }) => {
-  const user = await seedPlan({
-    ...changePerson(DANA, { birthDate: '1963-03-09', retireAge: 64 }),
-    scenarios: [],
-    partner: {
-      ...LUIS.person,
-      birthDate: '1955-05-20',
-      isRetired: true,
-      hasClaimedSocialSecurity: true,
-      ssClaimAge: 64,
-    },
-  });
+  const user = await seedPlan(CLAIMED_PARTNER_SAMPLE);
   await capturePanel(await openPhone({ user }), 'claimed');
 });
 

@@ -2,13 +2,7 @@ import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
 import { getField, pressButton, test } from '../support/phone';
-import { changePerson, openFromMore } from '../support/toolScreens';
-
-async function openTools(openPhone, user) {
-  const page = await openPhone({ user });
-  await openFromMore(page, 'Tools');
-  return page;
-}
+import { changePerson, openTools } from '../support/toolScreens';
 
 async function captureValues(page, name, values, options) {
   for (const [label, text] of Object.entries(values)) await getField(page, label).fill(text);

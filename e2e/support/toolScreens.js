@@ -1,3 +1,4 @@
+import { DANA, LUIS } from '../../dev/seed/samples';
 import { expect, openTab, pressButton } from './phone';
 
 export async function openSocialSecurity(page) {
@@ -20,3 +21,22 @@ export function getMatrixCells(page, name) {
 export function changePerson(sample, fields) {
   return { ...sample, person: { ...sample.person, ...fields } };
 }
+
+export async function openTools(openPhone, user) {
+  const page = await openPhone({ user });
+  await openFromMore(page, 'Tools');
+  return page;
+}
+
+/** Dana turns 64 this year, and Luis, who is 71, claimed at 64. */
+export const CLAIMED_PARTNER_SAMPLE = {
+  ...changePerson(DANA, { birthDate: '1963-03-09', retireAge: 64 }),
+  scenarios: [],
+  partner: {
+    ...LUIS.person,
+    birthDate: '1955-05-20',
+    isRetired: true,
+    hasClaimedSocialSecurity: true,
+    ssClaimAge: 64,
+  },
+};

@@ -2,7 +2,7 @@ export { DateField, DatePickerProvider } from './DateField';
 export { FieldMessage } from './FieldMessage';
 export { Form } from './Form';
 export { FormScreen } from './FormScreen';
-export { FieldGroup, FieldRow } from './layout';
+export { FieldRow } from './FieldRow';
 export { CurrencyField, NumberField, PercentField } from './numberFields';
 export { OutlinedInput } from './OutlinedInput';
 export { PasswordField } from './PasswordField';

@@ -7,6 +7,7 @@ import { useHaptics } from '../../components/theme/haptics';
 import {
   deleteUserData,
   reauthenticate,
+  selectHousehold,
   selectIsSharing,
   selectPartnerPerson,
   selectSyncStatus,
@@ -26,6 +27,7 @@ export function DeleteUserSheet({ onClose }) {
   const { showSnackbar } = useSnackbar();
   const email = useSelector(selectUser)?.email;
   const partner = useSelector((state) => selectIsSharing(state) && selectPartnerPerson(state));
+  const hasPlan = Boolean(useSelector(selectHousehold));
   const { isOffline } = useSelector(selectSyncStatus);
   const form = useAppForm({ schema: passwordSchema, defaultValues: { password: '' } });
   const { errors, isSubmitting } = form.formState;
@@ -77,7 +79,7 @@ export function DeleteUserSheet({ onClose }) {
           {t('delete.partner', { name: partner.displayLabel })}
         </Hint>
       )}
-      <Hint icon="tray-arrow-down">{t('delete.export')}</Hint>
+      {hasPlan && <Hint icon="tray-arrow-down">{t('delete.export')}</Hint>}
       <Form form={form}>
         <PasswordField
           name="password"

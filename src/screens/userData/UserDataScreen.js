@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { Card, DividedList, ListRow, Screen, SectionHeader } from '../../components/common';
 import { useArticleLink } from '../faq/useArticleLink';
 import { RowCard } from '../settings/RowCard';
-import { DeleteUserSheet } from './DeleteUserSheet';
+import { DeleteUserRow } from './DeleteUserRow';
 import { createUserDataFile } from './files/userDataFile';
 import { useShareAction } from './useShareAction';
 
@@ -23,7 +22,6 @@ export function UserDataScreen({ navigation }) {
   const jsonAction = useShareAction((share) =>
     share.shareFile(createUserDataFile(store.getState())),
   );
-  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
@@ -57,16 +55,8 @@ export function UserDataScreen({ navigation }) {
         />
       </RowCard>
       <RowCard>
-        <ListRow
-          icon="delete-outline"
-          title={t('delete.row')}
-          subtitle={t('delete.rowHint')}
-          isDestructive
-          hasChevron={false}
-          onPress={() => setIsDeleting(true)}
-        />
+        <DeleteUserRow />
       </RowCard>
-      {isDeleting && <DeleteUserSheet onClose={() => setIsDeleting(false)} />}
     </Screen>
   );
 }

@@ -14,20 +14,17 @@ import { resolvePeople } from '../../scenarios/describeScenario';
 import { getNetWorthPoints } from '../../shared/netWorthPoints';
 import { markup } from './markup';
 
-const SIZE = { width: 720, height: 210, topInset: 10 };
-const MARKER_LABEL_SPACING = 14;
+const SIZE = { width: 720, height: 190, topInset: 10 };
 
-function renderRetirementMarker(plot, points, { name, role, hasRetired, retirementYear }, index) {
-  const point = findPoint(points, retirementYear);
-  if (hasRetired || !point) return null;
-  const [[x, y]] = getCoordinates(plot, [point]);
-  const color = colors[TONES[role].color];
-  const label = i18n.t('userData:summary.retires', { name });
-  const labelY = plot.bottom - 6 - index * MARKER_LABEL_SPACING;
-  return markup`
-    <line x1="${x}" x2="${x}" y1="${y}" y2="${plot.bottom}" stroke="${color}" stroke-opacity="0.5"/>
-    <circle cx="${x}" cy="${y}" r="4" fill="${color}" stroke="${colors.surface}" stroke-width="1.5"/>
-    <text x="${x + 5}" y="${labelY}" fill="${color}" font-weight="600">${label}</text>`;
+/** Returns `{ x, y, color, label }` for each retirement that lies ahead and inside `points`. */
+function listRetirements(plan, plot, points) {
+  return resolvePeople(plan).flatMap(({ name, role, hasRetired, retirementYear: year }) => {
+    const point = findPoint(points, year);
+    if (hasRetired || !point) return [];
+    const [[x, y]] = getCoordinates(plot, [point]);
+    const label = i18n.t('userData:summary.retires', { name, year });
+    return [{ x, y, label, color: colors[TONES[role].color] }];
+  });
 }
 
 /** Returns the net worth curve as inline SVG, with a marker at each retirement. */
@@ -46,12 +43,22 @@ export function renderCurve({ plan, projection, dollarMode }) {
     ({ value, x }) =>
       markup`<text x="${x}" y="${plot.bottom + 16}" text-anchor="middle">${value}</text>`,
   );
+  const retirements = listRetirements(plan, plot, points);
+  const markers = retirements.map(
+    ({ x, y, color }) => markup`
+      <line x1="${x}" x2="${x}" y1="${y}" y2="${plot.bottom}" stroke="${color}" stroke-opacity="0.5"/>
+      <circle cx="${x}" cy="${y}" r="4" fill="${color}" stroke="${colors.surface}" stroke-width="1.5"/>`,
+  );
+  const legend = retirements.map(
+    ({ color, label }) => markup`<span style="color: ${color}">● ${label}</span>`,
+  );
 
   return markup`
     <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" font-size="10" fill="${colors.textSecondary}">
       ${gridLines}${yearLabels}
       <path d="${createAreaPath(coordinates, plot.bottom)}" fill="${colors.chartFill}" fill-opacity="0.12"/>
       <path d="${createLinePath(coordinates)}" fill="none" stroke="${colors.chartPrimary}" stroke-width="2.5" stroke-linecap="round"/>
-      ${resolvePeople(plan).map((person, index) => renderRetirementMarker(plot, points, person, index))}
-    </svg>`;
+      ${markers}
+    </svg>
+    <p class="legend">${legend}</p>`;
 }

@@ -38,6 +38,7 @@ function renderHeader({ plan, projection, dollarMode, includesPrivate, today }, 
         <p>${t('summary.heading')}</p>
         <h1>${plan.scenario.name}</h1>
         <p>${details.filter(Boolean).join(' · ')}</p>
+        <p>${t('auth:educationNote')}</p>
       </div>
       <div class="outcome">
         <span class="signal" style="color: ${lightColors[tone.color]}; background: ${lightColors[tone.container]}">${t(`common:signal.${projection.signal}`)}</span>
@@ -98,17 +99,13 @@ export function createSummaryFile(report) {
         <h2>${t('summary.curve')}${dollars}</h2>
         ${renderCurve(report)}
         ${renderFigures(report, figures)}
-        <div class="columns">
-          <section><h2>${t('summary.scenario')}</h2>${renderPairs(listScenarioRows(plan))}</section>
-          <section><h2>${t('summary.household')}</h2>${renderPairs(listHouseholdRows(plan))}</section>
-        </div>
-        <footer>${t('summary.disclaimer')}</footer>
+        <section class="compact"><h2>${t('summary.assumptions')}</h2>${renderPairs([...listScenarioRows(plan), ...listHouseholdRows(plan)])}</section>
         <section class="compact"><h2>${t('summary.accounts')}</h2>${renderAccounts(plan)}</section>
         <section class="compact"><h2>${t('summary.cashFlows')}</h2>${renderCashFlows(plan)}</section>
         <section class="annual">
           <h2>${t('withdrawals:table.title')}${dollars}</h2>
           ${renderAnnualTable(report)}
-          <footer>${describeTable(plan)} ${t('auth:educationNote')}</footer>
+          <footer><p>${describeTable(plan)}</p><p>${t('summary.disclaimer')}</p></footer>
         </section>
       </body>
     </html>`;

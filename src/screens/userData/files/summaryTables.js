@@ -8,9 +8,10 @@ import { findAuthor, getShortName } from '../../scenarios/describeScenario';
 import { createTableLayout } from '../../withdrawals/table/tableLayout';
 import { markup } from './markup';
 
+const PAIR_COLUMN_COUNT = 3;
 const MAX_FONT_SIZE = 9.5;
 /** The width of the app's table, in points, that still fits the page at `MAX_FONT_SIZE`. */
-const FITTING_COLUMNS_WIDTH = 930;
+const FITTING_COLUMNS_WIDTH = 1020;
 
 const t = i18n.getFixedT(null, 'userData');
 
@@ -39,9 +40,13 @@ function getHolderName({ people }, { holderId, ownerId, isOtherAssets }) {
   return holder ? getShortName(holder) : t('summary.joint');
 }
 
-/** Renders `{ label, value }` rows. */
+/** Renders `{ label, value }` rows down `PAIR_COLUMN_COUNT` columns. */
 export function renderPairs(rows) {
-  return markup`<table class="pairs">${rows.map(({ label, value }) => renderRow([label, value], 1))}</table>`;
+  const rowCount = Math.ceil(rows.length / PAIR_COLUMN_COUNT);
+  const pairs = rows.map(
+    ({ label, value }) => markup`<p><span>${label}</span><strong>${value}</strong></p>`,
+  );
+  return markup`<div class="pairs" style="grid-template-rows: repeat(${rowCount}, auto)">${pairs}</div>`;
 }
 
 function listAccountCells(plan, account) {

@@ -38,7 +38,13 @@ export const AgeSliderTrack = memo(function AgeSliderTrack({
 }) {
   const { colors } = useAppTheme();
   const fillColor = { backgroundColor: colors[color] };
-  const fillStyle = useAnimatedStyle(() => ({ width: getThumbCenter(thumbAge.get(), width) }));
+  // Transforms need no layout pass. The fill slides, and its ticks slide back by the same distance.
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: getThumbCenter(thumbAge.get(), width) - width }],
+  }));
+  const fillTicksStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: width - getThumbCenter(thumbAge.get(), width) }],
+  }));
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: getThumbCenter(thumbAge.get(), width) - THUMB_RADIUS }],
   }));
@@ -56,7 +62,9 @@ export const AgeSliderTrack = memo(function AgeSliderTrack({
           <View style={[styles.rail, { backgroundColor: colors.divider }]}>
             {renderTicks(width, colors.outline)}
             <Animated.View style={[styles.rail, fillColor, fillStyle]}>
-              {renderTicks(width, colors.surface)}
+              <Animated.View style={[styles.rail, fillTicksStyle]}>
+                {renderTicks(width, colors.surface)}
+              </Animated.View>
             </Animated.View>
           </View>
           <Animated.View

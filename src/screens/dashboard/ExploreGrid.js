@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon, SectionHeader } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
+import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
-import { useIsNarrow } from './useIsNarrow';
 
 function getIncomeRoute(segment) {
   return ['Income', { screen: 'IncomeHome', params: { segment } }];
@@ -22,7 +23,8 @@ const DESTINATIONS = [
 export function ExploreGrid() {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const flexBasis = useIsNarrow() ? '45%' : '30%';
+  const isNarrow = useNarrowLayout();
+  const flexBasis = useStackedLayout() || isNarrow ? '45%' : '30%';
 
   return (
     <>

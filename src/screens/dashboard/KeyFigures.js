@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Card, DividedList, Divider, Metric, SectionHeader } from '../../components/common';
+import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
 import { createTimeline, getKeyFigures } from '../../engine';
 import { selectDollarMode } from '../../store';
 import { formatCompactCurrency } from '../../utils/format';
 import { getLivingAges } from './curveAnnotations';
-import { useIsNarrow } from './useIsNarrow';
 
 /** Returns `{ figure, label, amount, suffix }` for each key figure that falls inside the plan. */
 function listFigures(t, plan, projection) {
@@ -47,7 +47,7 @@ export function KeyFigures({ plan, projection, onExplain }) {
   const { t } = useTranslation('dashboard');
   const dollarMode = useSelector(selectDollarMode);
   const isStacked = useStackedLayout();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useNarrowLayout();
   const items = listFigures(t, plan, projection);
   const rows = isStacked ? items.map((item) => [item]) : [items.slice(0, 2), items.slice(2)];
 

@@ -16,9 +16,9 @@ import { CurveCard } from './CurveCard';
 import { CurveLegend } from './CurveLegend';
 import { CurveNotices } from './CurveNotices';
 import { useLivePlan } from './LivePlan';
-import { useIsNarrow } from './useIsNarrow';
 
 const MAX_HEIGHT = 640;
+const MIN_INLINE_TOGGLE_WIDTH = 375;
 const SHORT_WINDOW_HEIGHT = 720;
 
 /**
@@ -33,8 +33,9 @@ export function Overview({ header, baselineProjection, onExplain, onOpenNotices,
   const [scrubbedYear, setScrubbedYear] = useState(null);
   const minHeight = Math.min(useScreenBodyHeight(), MAX_HEIGHT);
   const isStacked = useStackedLayout();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isStacked;
-  const isNarrow = useIsNarrow();
+  const { width, height } = useWindowDimensions();
+  const isShort = height < SHORT_WINDOW_HEIGHT || isStacked;
+  const isToggleBelow = width < MIN_INLINE_TOGGLE_WIDTH || isStacked;
 
   const timeline = createTimeline(plan);
   const points = getNetWorthPoints(projection, dollarMode);
@@ -52,7 +53,7 @@ export function Overview({ header, baselineProjection, onExplain, onOpenNotices,
         markerRoles={markers.map(({ role }) => role)}
         onExplain={onExplain}
       />
-      {isNarrow && <DollarModeToggle />}
+      {isToggleBelow && <DollarModeToggle />}
       <CurveNotices onPress={onOpenNotices} />
     </View>
   );
@@ -63,7 +64,7 @@ export function Overview({ header, baselineProjection, onExplain, onOpenNotices,
         {header}
         <CurveCard
           selectedPoint={selectedPoint}
-          toggle={!isNarrow && <DollarModeToggle />}
+          toggle={!isToggleBelow && <DollarModeToggle />}
           onExplain={onExplain}
           points={points}
           comparisonPoints={baselinePoints}

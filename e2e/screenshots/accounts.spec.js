@@ -1,4 +1,4 @@
-import { seedCouple, seedPlan } from '../../dev/seed';
+import { runAsUser, seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import {
   confirmDialog,
@@ -93,4 +93,30 @@ test('long names, large amounts and hidden partner assets', async ({ openPhone }
   const page = await openAccounts(openPhone, owner);
   await expect(getVisibleText(page, 'Some partner assets are not shared')).toBeVisible();
   await captureScreen(page, 'accounts-extremes', { fullHeight: 1150 });
+});
+
+test('after sharing ends', async ({ openPhone }) => {
+  const accounts = [
+    ...DANA.accounts,
+    { name: 'Old IRA', type: 'tradIra', balance: 48000, holder: 'partner' },
+  ];
+  const { owner, inviteId } = await seedCouple({ ...DANA, accounts }, LUIS);
+  const page = await openAccounts(openPhone, owner);
+  await pressButton(page, 'Hospital 401(k)');
+  await runAsUser(owner, ({ callFunction }) => callFunction('revokeInvite', { inviteId }));
+  await expect(getVisibleText(page, 'This account is no longer here')).toBeVisible();
+  await captureScreen(page, 'accounts-missing');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'accounts-left-out');
+});
+
+test('a first raise before the partner has joined', async ({ openPhone }) => {
+  const page = await openAccounts(openPhone, await seedPlan({ ...PRIYA, partner: LUIS.person }));
+  await pressButton(page, 'Company 401(k)');
+  await pressRadio(page, 'Total only');
+  await pressButton(page, 'Save and share the total');
+  await captureScreen(page, 'accounts-confirm-not-joined');
+  await confirmDialog(page, 'Cancel');
+  await getVisibleText(page, 'You cannot hide this detail later.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'accounts-editor-not-joined', { fullHeight: 1250 });
 });

@@ -4,7 +4,7 @@ import { AppText, Card, Divider, IconContainer, PersonAvatar } from '../../compo
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 import { formatCurrency } from '../../utils/format';
-import { AlignedAmount } from './RowParts';
+import { CHEVRON_WIDTH } from './RowParts';
 
 /** A card of account rows. Without `person` its heading shows a warning icon; `total` may be null. */
 export function AccountCard({ person, title, hint, total = null, children }) {
@@ -28,7 +28,16 @@ export function AccountCard({ person, title, hint, total = null, children }) {
               {title}
             </AppText>
           </View>
-          {total !== null && <AlignedAmount amount={formatCurrency(total)} color="textSecondary" />}
+          {total !== null && (
+            <AppText
+              variant="titleSmall"
+              color="textSecondary"
+              isNumeric
+              style={!isNarrow && styles.total}
+            >
+              {formatCurrency(total)}
+            </AppText>
+          )}
         </View>
         {hint && (
           <AppText variant="caption" color="textSecondary">
@@ -52,5 +61,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   titleGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
+  total: { paddingRight: CHEVRON_WIDTH },
   title: { flexShrink: 1, fontWeight: '700' },
 });

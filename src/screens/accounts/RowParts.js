@@ -5,6 +5,8 @@ import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 
 const ACCESSORY_SIZE = 18;
+/** The width to the right of a pressable row's amount. */
+export const CHEVRON_WIDTH = ACCESSORY_SIZE + spacing.xs;
 
 /** A `ListRow` that omits its icon on a narrow phone, so that the amount stays beside the title. */
 export function RecordRow({ icon, ...rowProps }) {
@@ -33,10 +35,10 @@ export function RowTags({ captions = [], children }) {
 }
 
 /** An amount aligned with those of rows that have a chevron. `icon` takes the chevron's position. */
-export function AlignedAmount({ amount, icon, color }) {
+export function AlignedAmount({ amount, icon }) {
   return (
     <View style={styles.amount}>
-      <AppText variant="titleSmall" color={color} isNumeric>
+      <AppText variant="titleSmall" isNumeric>
         {amount}
       </AppText>
       <View style={styles.accessory}>{icon && <Icon name={icon} size={ACCESSORY_SIZE} />}</View>

@@ -15,9 +15,10 @@ import {
 } from '../../store';
 import { AccountFields } from './AccountFields';
 import { createAccountSchema, createDraftAccount, getAccountValues } from './accountForm';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { OtherAssetsChange } from './OtherAssetsChange';
-import { previewDelete, previewSave } from './sharingChange';
+import { previewSave } from './sharingChange';
 import { useHolders } from './useHolders';
 import { useRecordEditor } from './useRecordEditor';
 import { useViewer } from './useViewer';
@@ -37,25 +38,6 @@ function SaveDialog({ raise, otherAssets, ...dialogProps }) {
     >
       <OtherAssetsChange change={otherAssets} />
       {notJoinedNote && <Hint icon="clock-outline">{notJoinedNote}</Hint>}
-    </ConfirmDialog>
-  );
-}
-
-function DeleteDialog({ account, accounts, ...dialogProps }) {
-  const { t } = useTranslation('accounts');
-  const { notJoinedNote } = useViewer();
-  const change = previewDelete(accounts, account.id);
-
-  return (
-    <ConfirmDialog
-      title={t('confirm.deleteTitle', { name: account.name })}
-      message={t('confirm.deleteMessage')}
-      confirmLabel={t('common:actions.delete')}
-      isDestructive
-      {...dialogProps}
-    >
-      <OtherAssetsChange change={change} />
-      {change.type && notJoinedNote && <Hint icon="clock-outline">{notJoinedNote}</Hint>}
     </ConfirmDialog>
   );
 }
@@ -140,10 +122,9 @@ function AccountForm({ account, accounts, defaultReturnPct, onClose }) {
         onCancel={closeDialog}
       />
       {account && (
-        <DeleteDialog
+        <DeleteAccountDialog
           isVisible={openDialog === 'delete'}
           account={account}
-          accounts={accounts}
           onConfirm={confirmDelete}
           onCancel={closeDialog}
         />

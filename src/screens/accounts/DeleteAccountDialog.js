@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { ConfirmDialog, Hint } from '../../components/common';
+import { selectOwnAccounts } from '../../store';
+import { OtherAssetsChange } from './OtherAssetsChange';
+import { previewDelete } from './sharingChange';
+import { useViewer } from './useViewer';
+
+/** The effect on "Other assets" of deleting the user's account `accountId`, if there is one. */
+export function DeleteEffect({ accountId }) {
+  const { notJoinedNote } = useViewer();
+  const change = previewDelete(useSelector(selectOwnAccounts), accountId);
+
+  return (
+    <>
+      <OtherAssetsChange change={change} />
+      {change.type && notJoinedNote && <Hint icon="clock-outline">{notJoinedNote}</Hint>}
+    </>
+  );
+}
+
+export function DeleteAccountDialog({ account, ...dialogProps }) {
+  const { t } = useTranslation('accounts');
+
+  return (
+    <ConfirmDialog
+      title={t('confirm.deleteTitle', { name: account.name })}
+      message={t('confirm.deleteMessage')}
+      confirmLabel={t('common:actions.delete')}
+      isDestructive
+      {...dialogProps}
+    >
+      <DeleteEffect accountId={account.id} />
+    </ConfirmDialog>
+  );
+}

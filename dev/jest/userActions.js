@@ -18,3 +18,7 @@ export async function fillFields(textByLabel) {
     await act(async () => fireEvent(input, 'blur'));
   }
 }
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}

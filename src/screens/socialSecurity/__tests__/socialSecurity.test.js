@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
-import { pressButton, pressControl } from '../../../../dev/jest/userActions';
+import { expectText, pressButton, pressControl } from '../../../../dev/jest/userActions';
 import { runAsUser, seedCouple, seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
@@ -16,10 +16,6 @@ async function renderCouple(danaFields, luisFields) {
   const person = { ...DANA.person, ...danaFields };
   const partner = { ...LUIS.person, ...luisFields };
   await renderPanel(await seedPlan({ household, scenario, person, partner }));
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('Social Security', () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
-import { fillFields, pressButton, pressControl } from '../../../../dev/jest/userActions';
+import {
+  expectText,
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../../../dev/jest/userActions';
 import { seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
@@ -22,10 +27,6 @@ async function renderTools(user, calculatorName) {
   await pressControl('tab', 'More');
   await pressButton(/Tools/);
   if (calculatorName) await pressButton(calculatorName);
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('catch-up alerts', () => {

@@ -26,7 +26,10 @@ function getSummaryRef(householdId, uid) {
 export const updateSharedSummary = onDocumentWritten(
   { document: 'households/{householdId}/accounts/{accountId}', retry: true },
   async ({ data, params: { householdId } }) => {
-    const { ownerId } = data.after.data() ?? data.before.data();
+    const ownerId = data.after.get('ownerId') ?? data.before.get('ownerId');
+    // Deleting an account that is already gone can emit an event with neither version.
+    if (!ownerId) return;
+
     const findChange = (transaction) => findChangedSummary(transaction, householdId, ownerId);
 
     // A join or a replayed queue emits many events, most of which change nothing. A read-only

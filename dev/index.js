@@ -21,6 +21,7 @@ function setUpBrowser() {
   });
   globalThis.devControls = {
     ...browserControls,
+    disconnect: backend.dispose,
     signIn: async ({ email, password }) => {
       await signInWithEmailAndPassword(backend.clients.auth, email, password);
     },

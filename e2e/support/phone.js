@@ -27,6 +27,12 @@ export async function createPhone(browser, { user, path = '/', onError, ...conte
   return page;
 }
 
+/** The emulator keeps sending to the listeners of a closed page, which slows every later write. */
+async function closePhone(page) {
+  if (!page.isClosed()) await page.evaluate(() => globalThis.devControls?.disconnect());
+  await page.context().close();
+}
+
 export const test = baseTest.extend({
   /** `openPhone({ user, path })` returns a page. An uncaught error on it fails the test. */
   async openPhone({ browser }, runTest) {
@@ -40,8 +46,9 @@ export const test = baseTest.extend({
       pages.push(page);
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
-    expect(errors).toEqual([]);
+    const errorsDuringTest = [...errors];
+    await Promise.all(pages.map(closePhone));
+    expect(errorsDuringTest).toEqual([]);
   },
 });
 

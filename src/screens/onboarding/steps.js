@@ -13,6 +13,7 @@ import {
   SalaryField,
 } from '../../components/person';
 import { SignOutRow } from '../auth/SignOutRow';
+import { DeleteUserRow } from '../userData/DeleteUserRow';
 import { createAboutYouSchema, createHouseholdSchema } from './onboardingForm';
 
 const PARTNER_PROPS = { prefix: 'partner.', isPartner: true };
@@ -33,6 +34,7 @@ function DisclaimerStep() {
             onPress={() => navigation.navigate('Join')}
           />
           <SignOutRow />
+          <DeleteUserRow />
         </DividedList>
       </Card>
     </>

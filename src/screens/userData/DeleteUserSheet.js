@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { BottomSheet, Button, Hint, Notice, useSnackbar } from '../../components/common';
 import { Form, PasswordField, useAppForm } from '../../components/forms';
 import { useHaptics } from '../../components/theme/haptics';
+import { spacing } from '../../constants/theme';
 import {
   deleteUserData,
   reauthenticate,
@@ -50,14 +52,24 @@ export function DeleteUserSheet({ onClose }) {
     else showSnackbar(t('delete.done'));
   }
 
+  // The field is in the fixed footer, so that the keyboard cannot scroll it out of view.
   const footer = (
-    <Button
-      variant="destructiveFilled"
-      label={t('delete.confirm')}
-      isBusy={isSubmitting}
-      isDisabled={isOffline}
-      onPress={form.handleSubmit(deleteUser)}
-    />
+    <View style={styles.footer}>
+      <Form form={form}>
+        <PasswordField
+          name="password"
+          label={t('delete.password')}
+          hint={t('delete.passwordHint', { email })}
+        />
+      </Form>
+      <Button
+        variant="destructiveFilled"
+        label={t('delete.confirm')}
+        isBusy={isSubmitting}
+        isDisabled={isOffline}
+        onPress={form.handleSubmit(deleteUser)}
+      />
+    </View>
   );
 
   return (
@@ -80,13 +92,10 @@ export function DeleteUserSheet({ onClose }) {
         </Hint>
       )}
       {hasPlan && <Hint icon="tray-arrow-down">{t('delete.export')}</Hint>}
-      <Form form={form}>
-        <PasswordField
-          name="password"
-          label={t('delete.password')}
-          hint={t('delete.passwordHint', { email })}
-        />
-      </Form>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md },
+});

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
 import { fillFields, pressButton, pressControl } from '../../../../dev/jest/userActions';
-import { seedPlan } from '../../../../dev/seed';
+import { seedPlan, seedUser } from '../../../../dev/seed';
 import { PRIYA } from '../../../../dev/seed/samples';
 
 async function openUserData({ sample = PRIYA, overrides } = {}) {
@@ -68,5 +68,16 @@ describe('UserData', () => {
 
     expect(await screen.findByText(/have been deleted/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /sign in/i })).toBeOnTheScreen();
+  });
+
+  it('deletes a sign-in that has no plan yet', async () => {
+    const user = await seedUser();
+    await renderApp({ user });
+    await pressButton(/^Delete my account/);
+
+    await fillFields({ 'Your password': user.password });
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText(/have been deleted/)).toBeOnTheScreen();
   });
 });

@@ -1,14 +1,13 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useNarrowLayout } from '../theme/useNarrowLayout';
 import { useStackedLayout } from '../theme/useStackedLayout';
-
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 /** Fields side by side; they stack on a narrow phone and at a large font scale. */
 export function FieldRow({ children }) {
-  const isNarrow = useWindowDimensions().width < MIN_TWO_COLUMN_WIDTH;
+  const isNarrow = useNarrowLayout();
   const isStacked = useStackedLayout() || isNarrow;
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -22,6 +22,8 @@ function WithdrawalCards({ comparison, scrollOffset }) {
     ]),
   );
   const { openExplanation, explanationSheet } = useExplanation(plan, projection, alternatives);
+  // The chart and the table start below the fold, so they mount after the first paint.
+  const hasPainted = useDeferredValue(true, false);
   // Until the first layout, the table is taken to start just below the viewport.
   const [tableTop, setTableTop] = useState(useWindowDimensions().height);
 
@@ -34,16 +36,20 @@ function WithdrawalCards({ comparison, scrollOffset }) {
       <View onLayout={handleLayout} style={styles.cards}>
         <StrategyCard comparison={comparison} onExplain={openExplanation} />
         <SubsidyCard comparison={comparison} onExplain={openExplanation} />
-        <IncomeChartCard plan={plan} projection={projection} onExplain={openExplanation} />
-        <PlanNotices />
+        {hasPainted && (
+          <IncomeChartCard plan={plan} projection={projection} onExplain={openExplanation} />
+        )}
+        {hasPainted && <PlanNotices />}
       </View>
-      <AnnualTableCard
-        plan={plan}
-        projection={projection}
-        top={tableTop}
-        scrollOffset={scrollOffset}
-        onExplain={openExplanation}
-      />
+      {hasPainted && (
+        <AnnualTableCard
+          plan={plan}
+          projection={projection}
+          top={tableTop}
+          scrollOffset={scrollOffset}
+          onExplain={openExplanation}
+        />
+      )}
       {explanationSheet}
     </>
   );

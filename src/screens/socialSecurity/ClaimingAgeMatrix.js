@@ -64,7 +64,11 @@ export function ClaimingAgeMatrix({ matrix, peopleById, onSelect }) {
   );
 
   return (
-    <View role="radiogroup" aria-label={t('matrix.title')} style={{ gap }}>
+    <View
+      role="radiogroup"
+      aria-label={t('matrix.title')}
+      style={[{ gap }, isNarrow && !isStacked && styles.narrowGrid]}
+    >
       {isStacked ? (
         rows.flat().map(renderCell)
       ) : (
@@ -86,6 +90,7 @@ export function ClaimingAgeMatrix({ matrix, peopleById, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  narrowGrid: { marginRight: -spacing.sm },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   rowHeading: { width: 66, marginLeft: -2 },

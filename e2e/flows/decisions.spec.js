@@ -1,4 +1,4 @@
-import { collection, getDocs, query, where } from 'firebase/firestore';
+import { collection, doc, getDocs, query, where, writeBatch } from 'firebase/firestore';
 
 import { runAsUser, seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
@@ -25,6 +25,23 @@ function readSharedDecisions(user) {
       query(decisions, where('readerIds', 'array-contains', user.uid)),
     );
     return docs.map((decision) => decision.data());
+  });
+}
+
+/** Stores `count` earlier copies of `decision`, one a day. */
+function seedEarlierDecisions(user, decision, count) {
+  const { uid, householdId } = user;
+  const { scenarioSnapshot } = decision;
+  return runAsUser(user, async ({ firestore }) => {
+    for (let index = 1; index <= count; index += 1) {
+      const id = `earlier-${index}`;
+      const loggedAt = decision.loggedAt - index * 86_400_000;
+      const ref = doc(firestore, 'households', householdId, 'decisions', id);
+      await writeBatch(firestore)
+        .set(ref, { ...decision, id, title: `Earlier ${index}`, loggedAt, updatedAt: loggedAt })
+        .set(doc(ref, 'private', uid), { id: uid, householdId, scenarioSnapshot })
+        .commit();
+    }
   });
 }
 
@@ -145,4 +162,18 @@ test('an entry outlasts the end of sharing and the partner’s scenario', async 
   expect(await readText(page, 'frozen-figures')).toBe(figures);
   await expect(getVisibleText(partnerPage, 'Sharing has ended')).toBeVisible();
   await expect(getVisibleText(partnerPage, DECISION.title)).toHaveCount(0);
+});
+
+test('a timeline of 200 entries renders only its first rows', async ({ openPhone }) => {
+  const user = await seedPlan(PRIYA);
+  const page = await openScenarios(openPhone, user);
+  await logDecision(page, 'My plan', DECISION);
+  await expect.poll(() => readSharedDecisions(user)).toHaveLength(1);
+  await seedEarlierDecisions(user, (await readSharedDecisions(user))[0], 199);
+
+  await openTab(page, 'More');
+  await pressButton(page, /Decision log.*200/);
+
+  await expect(getVisibleText(page, 'Earlier 3', { exact: true })).toBeVisible();
+  expect(await getVisibleText(page, /^Earlier/).count()).toBeLessThan(50);
 });

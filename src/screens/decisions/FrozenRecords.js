@@ -34,7 +34,7 @@ function AccountRow({ account, people }) {
         title={t('accounts:shared.otherAssets')}
         amount={formatCurrency(balance)}
       >
-        <RowTags captions={[getShortName(owner), t('accounts:shared.otherAssetsHint')]} />
+        <RowTags captions={[owner && getShortName(owner), t('accounts:shared.otherAssetsHint')]} />
       </RecordRow>
     );
   }

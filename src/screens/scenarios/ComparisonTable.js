@@ -23,11 +23,14 @@ function RowLabel({ row, style }) {
   );
 }
 
-function ValueCell({ label, column, value, onPress }) {
+function ValueCell({ label, column, value, isStacked, onPress }) {
   const { t } = useTranslation('scenarios');
   const text = value ?? t('figures.none');
   const accessibleName = t('figures.cell', { label, column, value: text });
-  const content = (
+  const style = isStacked ? styles.stackedCell : styles.cell;
+  const content = isStacked ? (
+    <KeyValueRow label={column} value={text} />
+  ) : (
     <AppText variant="bodyStrong" align="right" isNumeric>
       {text}
     </AppText>
@@ -39,12 +42,12 @@ function ValueCell({ label, column, value, onPress }) {
       accessibilityHint={t('common:explainHint')}
       feedback="fade"
       onPress={onPress}
-      style={styles.cell}
+      style={style}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible aria-label={accessibleName} style={styles.cell}>
+    <View accessible aria-label={accessibleName} style={style}>
       {content}
     </View>
   );
@@ -109,20 +112,23 @@ export function ComparisonTable({ columns, rows, hasDifference = false, onExplai
   const isLabelAbove =
     useNarrowLayout() || rows.some(({ values }) => LONG_WORD_PATTERN.test(values.join(' ')));
   const labelStyle = [styles.label, hasDifference && styles.figureLabel];
-  const getPressHandler = (row, index) =>
-    onExplain && row.values[index] ? () => onExplain(row.id, index) : undefined;
+
+  const renderCells = (row) =>
+    columns.map((column, index) => (
+      <ValueCell
+        key={index}
+        label={row.label}
+        column={column}
+        value={row.values[index]}
+        isStacked={isStacked}
+        onPress={onExplain && row.values[index] ? () => onExplain(row.id, index) : undefined}
+      />
+    ));
 
   const renderStackedRow = (row) => (
     <View key={row.id} style={styles.stackedRow}>
       <AppText variant="titleSmall">{[row.label, row.caption].filter(Boolean).join(' · ')}</AppText>
-      {columns.map((column, index) => (
-        <KeyValueRow
-          key={index}
-          label={column}
-          value={row.values[index] ?? t('figures.none')}
-          onPress={getPressHandler(row, index)}
-        />
-      ))}
+      {renderCells(row)}
       {Boolean(row.difference) && (
         <KeyValueRow label={t('figures.difference')} value={row.difference} />
       )}
@@ -134,15 +140,7 @@ export function ComparisonTable({ columns, rows, hasDifference = false, onExplai
       {isLabelAbove && <RowLabel row={row} style={styles.labelAbove} />}
       <View style={styles.row}>
         {!isLabelAbove && <RowLabel row={row} style={labelStyle} />}
-        {columns.map((column, index) => (
-          <ValueCell
-            key={index}
-            label={row.label}
-            column={column}
-            value={row.values[index]}
-            onPress={getPressHandler(row, index)}
-          />
-        ))}
+        {renderCells(row)}
         {hasDifference && <DifferenceCell row={row} />}
       </View>
     </View>
@@ -175,6 +173,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
+  stackedCell: { justifyContent: 'center' },
   cell: { flex: 1, justifyContent: 'center' },
   differenceColumn: { minWidth: 74, alignItems: 'flex-end' },
   pill: { paddingVertical: 3, paddingHorizontal: spacing.sm, borderRadius: radii.full },

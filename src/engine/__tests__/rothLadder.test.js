@@ -32,6 +32,17 @@ describe('rothLadder', () => {
     expect([years[0].rothConversion, years[1].rothConversion]).toEqual([0, 137250]);
   });
 
+  test('does not start at the planned retirement of a person who died the year before', () => {
+    const years = project({
+      people: [
+        createWorker('a', 60, { salary: 0, retireAge: 61, lifeExpectancy: 60 }),
+        createWorker('b', 60, { salary: 0, retireAge: 63 }),
+      ],
+    });
+
+    expect(years.find(({ rothConversion }) => rothConversion > 0).year).toBe(2030);
+  });
+
   test('stops at the holder’s RMD age', () => {
     const years = project({
       people: [createRetiree('a', 72)],

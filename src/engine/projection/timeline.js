@@ -61,7 +61,10 @@ export function createTimeline(plan) {
   const youngest = people.reduce((result, person) =>
     person.birthDate > result.birthDate ? person : result,
   );
-  const retirees = people.filter((person, index) => person.retirementYear === workEndYears[index]);
+  const retirees = people.filter(
+    ({ retirementYear }, index) =>
+      index !== firstDeath?.personIndex || retirementYear <= firstDeath.year,
+  );
   const planEndAge = household.planEndAge ?? HOUSEHOLD_DEFAULTS.planEndAge;
   return {
     startYear,

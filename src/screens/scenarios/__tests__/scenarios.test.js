@@ -17,11 +17,11 @@ async function expectText(text) {
 describe('for a couple', () => {
   let owner;
 
-  beforeAll(async () => {
-    ({ owner } = await seedCouple(DANA, LUIS));
+  // These tests change nothing, so they share one couple.
+  beforeEach(async () => {
+    owner ??= (await seedCouple(DANA, LUIS)).owner;
+    await renderScenarios(owner);
   });
-
-  beforeEach(() => renderScenarios(owner));
 
   it('shows a partner’s scenario without fields', async () => {
     await pressButton('Options for More travel');

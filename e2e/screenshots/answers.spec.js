@@ -1,8 +1,9 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { holdSlider } from '../support/ageSlider';
 import { getAnswer } from '../support/answers';
 import { captureScreen } from '../support/captureScreen';
-import { expect, getVisibleText, pressButton, test } from '../support/phone';
+import { expect, getVisibleText, openTab, pressButton, test } from '../support/phone';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen III';
 
@@ -55,4 +56,14 @@ test('a retiree without an answer', async ({ openPhone }) => {
   await captureCards(page, 'answers-none', 'Most you could spend');
   await getAnswer(page, 'Most you could spend').click();
   await captureScreen(page, 'answers-none-sheet');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Scenarios');
+  await pressButton(page, 'Age map');
+  await captureScreen(page, 'answers-map-retired');
+});
+
+test('answers that are pending during a drag', async ({ openPhone }) => {
+  const page = await openPhone({ user: await seedPlan(PRIYA) });
+  await holdSlider(page, { fromAge: 65, toAge: 68 });
+  await captureScreen(page, 'answers-pending', { fullHeight: 1900 });
 });

@@ -7,6 +7,7 @@ import {
   deleteScenario,
   duplicateScenario,
   selectDraftRetireAges,
+  selectIsSharing,
   selectScenarios,
   setActiveScenario,
   setDraftRetireAges,
@@ -46,9 +47,10 @@ export function useTryScenario(plan) {
       if (!existing) dispatch(deleteScenario(id));
     }
 
+    const context = !existing && selectIsSharing(store.getState()) ? 'shared' : undefined;
     dispatch(setActiveScenario(id));
     haptics.playSuccess();
-    showSnackbar(t('try.done', { name: existing?.name ?? trialLabel }), {
+    showSnackbar(t('try.done', { name: existing?.name ?? trialLabel, context }), {
       label: t('try.undo'),
       onPress: undoTry,
     });

@@ -67,7 +67,7 @@ describe('UserData', () => {
     await pressButton('Delete for good');
 
     expect(await screen.findByText(/have been deleted/)).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'undefined' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
   it('deletes a sign-in that has no plan yet', async () => {

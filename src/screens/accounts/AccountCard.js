@@ -4,7 +4,7 @@ import { AppText, Card, Divider, IconContainer, PersonAvatar } from '../../compo
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 import { formatCurrency } from '../../utils/format';
-import { CHEVRON_WIDTH } from './RowParts';
+import { CHEVRON_WIDTH } from '../shared/RowParts';
 
 /** A card of account rows. Without `person` its heading shows a warning icon; `total` may be null. */
 export function AccountCard({ person, title, hint, total = null, children }) {

@@ -6,6 +6,9 @@ import { useSelector } from 'react-redux';
 import { ACCOUNT_DEFAULTS } from '../../../functions/shared/limits';
 import { ConfirmDialog, HeaderButton, Hint } from '../../components/common';
 import { FormScreen } from '../../components/forms';
+import { useHolders } from '../../hooks/useHolders';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { useViewer } from '../../hooks/useViewer';
 import {
   deleteAccount,
   raiseVisibility,
@@ -13,15 +16,12 @@ import {
   selectHousehold,
   selectOwnAccounts,
 } from '../../store';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { AccountFields } from './AccountFields';
 import { createAccountSchema, createDraftAccount, getAccountValues } from './accountForm';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { MissingRecordScreen } from './MissingRecordScreen';
 import { OtherAssetsChange } from './OtherAssetsChange';
 import { previewSave } from './sharingChange';
-import { useHolders } from './useHolders';
-import { useRecordEditor } from './useRecordEditor';
-import { useViewer } from './useViewer';
 import { VisibilityCard } from './VisibilityCard';
 
 /** `raise` is the level that the save raises the account to, or `unchanged`. */

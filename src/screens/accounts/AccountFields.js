@@ -10,7 +10,7 @@ import {
   TextField,
 } from '../../components/forms';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
-import { useHolderField } from './useHolders';
+import { useHolderField } from '../../hooks/useHolders';
 
 /** The fields that apply to the account `type`. */
 export function AccountFields({ type }) {

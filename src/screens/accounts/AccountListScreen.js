@@ -13,6 +13,8 @@ import {
 } from '../../components/common';
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
+import { useCountLimit } from '../../hooks/useCountLimit';
+import { useViewer } from '../../hooks/useViewer';
 import {
   selectCashFlows,
   selectCurrentPerson,
@@ -22,13 +24,11 @@ import {
   setPartnerPreview,
 } from '../../store';
 import { formatCurrency } from '../../utils/format';
-import { AccountsIllustration } from '../dashboard/AccountsIllustration';
+import { AccountsIllustration } from '../shared/AccountsIllustration';
 import { sumBalances } from './accountGroups';
 import { AccountsPreview } from './AccountsPreview';
 import { OwnAccountCards } from './OwnAccountCards';
 import { PartnerAccountsCard } from './PartnerAccountsCard';
-import { useCountLimit } from './useCountLimit';
-import { useViewer } from './useViewer';
 
 function HouseholdTotal({ accounts, label }) {
   const isNarrow = useNarrowLayout();

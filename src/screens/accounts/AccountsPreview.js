@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Card, HeaderPill, ListRow, Notice, Screen } from '../../components/common';
+import { useViewer } from '../../hooks/useViewer';
 import { setPartnerPreview } from '../../store';
+import { PartnerView } from '../shared/PartnerView';
 import { AccountCard } from './AccountCard';
-import { PartnerView } from './PartnerView';
-import { useViewer } from './useViewer';
 
 /** The Accounts tab while the partner preview is on. `person` is the user. */
 export function AccountsPreview({ person }) {

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ConfirmDialog, Hint } from '../../components/common';
+import { useViewer } from '../../hooks/useViewer';
 import { selectOwnAccounts } from '../../store';
 import { OtherAssetsChange } from './OtherAssetsChange';
 import { previewDelete } from './sharingChange';
-import { useViewer } from './useViewer';
 
 /** The effect on "Other assets" of deleting the user's account `accountId`, if there is one. */
 export function DeleteEffect({ accountId }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, InsetPanel, Notice } from '../../components/common';
+import { useViewer } from '../../hooks/useViewer';
 import { formatCurrency } from '../../utils/format';
-import { OtherAssetsRow } from './PartnerView';
-import { useViewer } from './useViewer';
+import { OtherAssetsRow } from '../shared/PartnerView';
 
 /** Warns that the "Other assets" sum equals the balance of `account`. */
 export function RevealedBalanceNotice({ account }) {

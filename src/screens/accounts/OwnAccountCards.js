@@ -14,9 +14,9 @@ import {
   selectRecordsToReview,
 } from '../../store';
 import { formatCurrency } from '../../utils/format';
+import { RecordList, RecordRow, RowTags } from '../shared/RowParts';
 import { AccountCard } from './AccountCard';
 import { groupOwnAccounts, sumBalances } from './accountGroups';
-import { RecordList, RecordRow, RowTags } from './RowParts';
 
 const OwnAccountRow = memo(function OwnAccountRow({ account, tone }) {
   const { t } = useTranslation('accounts');

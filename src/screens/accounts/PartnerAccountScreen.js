@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
+import { useHolders } from '../../hooks/useHolders';
 import { selectPartnerAccounts, selectPartnerPerson } from '../../store';
 import { formatCurrency, formatPercent } from '../../utils/format';
-import { MissingRecordScreen } from './MissingRecordScreen';
-import { ReadOnlyRecord } from './ReadOnlyRecord';
-import { useHolders } from './useHolders';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { ReadOnlyRecord } from '../shared/ReadOnlyRecord';
 
 export function PartnerAccountScreen({ navigation, route }) {
   const { t } = useTranslation('accounts');

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ExplanationSheet } from '../../components/common';
+import { useArticleLink } from '../../hooks/useArticleLink';
 import { selectPartnerAccounts, selectPlanInputs } from '../../store';
 import { formatCurrency, formatPercent } from '../../utils/format';
-import { useArticleLink } from '../faq/useArticleLink';
+import { SharedAccountRows } from '../shared/PartnerView';
 import { AccountCard } from './AccountCard';
 import { sumBalances } from './accountGroups';
-import { SharedAccountRows } from './PartnerView';
 
 /** The accounts of `partner`, a member of the household, as their visibility allows. */
 export function PartnerAccountsCard({ partner }) {

@@ -13,10 +13,10 @@ import {
 import { useField } from '../../components/forms';
 import { useHaptics } from '../../components/theme/haptics';
 import { radii, spacing } from '../../constants/theme';
+import { useViewer } from '../../hooks/useViewer';
 import { describeRefusal } from '../../utils/describeRefusal';
+import { SharedAccountRows } from '../shared/PartnerView';
 import { RevealedBalanceNotice } from './OtherAssetsChange';
-import { SharedAccountRows } from './PartnerView';
-import { useViewer } from './useViewer';
 import { VisibilitySelector } from './VisibilitySelector';
 
 function AccountPreview({ sharedAccounts, owner }) {

@@ -15,7 +15,7 @@ import {
   createPercentSchema,
   createTextSchema,
 } from '../../utils/fieldSchemas';
-import { createHolderSchema, decodeHolderId, encodeHolderId } from './holder';
+import { createHolderSchema, decodeHolderId, encodeHolderId } from '../../utils/holderField';
 
 const DRAFT_ID = 'draft';
 

@@ -7,7 +7,7 @@ import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { SIGNAL_ICONS } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { selectHasDraftRetireAges } from '../../store';
-import { UnsavedAgesBar } from '../dashboard/UnsavedAgesBar';
+import { UnsavedAgesBar } from '../shared/UnsavedAgesBar';
 import { findTrial } from './ageMapCells';
 import { describeAges, describeOutcome } from './trialText';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ExplanationSheet, Hint } from '../../components/common';
+import { useArticleLink } from '../../hooks/useArticleLink';
 import { selectIsSharing, selectPartnerPerson } from '../../store';
-import { useArticleLink } from '../faq/useArticleLink';
 import { TrialComparison } from './TrialComparison';
 
 /** Explains `item`. `onTry` is absent when it cannot be tried. Other props go to `TrialComparison`. */

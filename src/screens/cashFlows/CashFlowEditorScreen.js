@@ -6,6 +6,9 @@ import { useSelector } from 'react-redux';
 import { ConfirmDialog, HeaderButton, Notice } from '../../components/common';
 import { FormScreen } from '../../components/forms';
 import { resolvePerson } from '../../engine';
+import { useHolders } from '../../hooks/useHolders';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { useViewer } from '../../hooks/useViewer';
 import {
   deleteCashFlow,
   saveCashFlow,
@@ -13,13 +16,10 @@ import {
   selectCashFlowById,
   selectPartnerPerson,
 } from '../../store';
-import { MissingRecordScreen } from '../accounts/MissingRecordScreen';
-import { useHolders } from '../accounts/useHolders';
-import { useRecordEditor } from '../accounts/useRecordEditor';
-import { useViewer } from '../accounts/useViewer';
+import { getDirection } from '../../utils/cashFlowTypes';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { BasicsCard, PeriodCard } from './CashFlowFields';
 import { createCashFlowSchema, getCashFlowValues, getTemplateValues } from './cashFlowForm';
-import { getDirection } from './cashFlowTypes';
 import { PartnerCashFlow } from './PartnerCashFlow';
 
 function CashFlowForm({ cashFlow, savedValues, onClose }) {

@@ -13,13 +13,13 @@ import {
   TextField,
   useField,
 } from '../../components/forms';
+import { useHolderField, useHolders } from '../../hooks/useHolders';
 import { selectStartYear } from '../../store';
+import { describeAges, DURATIONS } from '../../utils/cashFlowPeriod';
+import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../../utils/cashFlowTypes';
 import { createYearSchema } from '../../utils/fieldSchemas';
 import { VALUE_TYPES } from '../../utils/valueTypes';
-import { useHolderField, useHolders } from '../accounts/useHolders';
 import { getAmountHint } from './cashFlowForm';
-import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from './cashFlowTypes';
-import { describeAges, DURATIONS } from './period';
 
 /** A year, with everyone's age in it as the hint. `value` is the field's form value. */
 function YearField({ value, ...fieldProps }) {

@@ -12,11 +12,11 @@ import {
   OptionSheet,
   Screen,
 } from '../../components/common';
+import { useCountLimit } from '../../hooks/useCountLimit';
+import { useViewer } from '../../hooks/useViewer';
 import { selectActiveProjection, selectCashFlows, selectCurrentPerson } from '../../store';
-import { useCountLimit } from '../accounts/useCountLimit';
-import { useViewer } from '../accounts/useViewer';
+import { getDirection } from '../../utils/cashFlowTypes';
 import { CashFlowRow, YearAxis } from './CashFlowRow';
-import { getDirection } from './cashFlowTypes';
 import { LifetimeTotals } from './LifetimeTotals';
 import { TEMPLATES } from './templates';
 

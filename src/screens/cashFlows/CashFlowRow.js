@@ -8,12 +8,12 @@ import { useAppTheme } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { isHolderInPlan } from '../../engine';
+import { useHolders } from '../../hooks/useHolders';
 import { selectPendingRecordIds } from '../../store';
+import { describePeriod, getDuration, getSpanFractions } from '../../utils/cashFlowPeriod';
+import { CASH_FLOW_TYPE_ICONS } from '../../utils/cashFlowTypes';
 import { formatCurrency } from '../../utils/format';
-import { RecordRow, RowTags } from '../accounts/RowParts';
-import { useHolders } from '../accounts/useHolders';
-import { CASH_FLOW_TYPE_ICONS } from './cashFlowTypes';
-import { describePeriod, getDuration, getSpanFractions } from './period';
+import { RecordRow, RowTags } from '../shared/RowParts';
 
 const BAR_HEIGHT = 6;
 

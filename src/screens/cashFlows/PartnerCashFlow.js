@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useHolders } from '../../hooks/useHolders';
+import { describePeriod, getDuration } from '../../utils/cashFlowPeriod';
+import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../../utils/cashFlowTypes';
 import { formatCurrency, formatPercent } from '../../utils/format';
-import { ReadOnlyRecord } from '../accounts/ReadOnlyRecord';
-import { useHolders } from '../accounts/useHolders';
-import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from './cashFlowTypes';
-import { describePeriod, getDuration } from './period';
+import { ReadOnlyRecord } from '../shared/ReadOnlyRecord';
 
 export function PartnerCashFlow({ cashFlow, partner, onBack }) {
   const { t } = useTranslation('cashFlows');

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { CASH_FLOW_TYPES, MAX_LENGTHS, RANGES } from '../../../functions/shared/limits';
 import { MONTHS_PER_YEAR } from '../../engine/dates';
 import { i18n } from '../../i18n';
+import { getDuration } from '../../utils/cashFlowPeriod';
+import { hasSurvivorShare } from '../../utils/cashFlowTypes';
 import {
   createAmountSchema,
   createChoiceSchema,
@@ -11,9 +13,7 @@ import {
   createYearSchema,
 } from '../../utils/fieldSchemas';
 import { formatCurrency } from '../../utils/format';
-import { createHolderSchema, encodeHolderId, JOINT_HOLDER } from '../accounts/holder';
-import { hasSurvivorShare } from './cashFlowTypes';
-import { getDuration } from './period';
+import { createHolderSchema, encodeHolderId, JOINT_HOLDER } from '../../utils/holderField';
 import { TEMPLATES } from './templates';
 
 export function getCashFlowValues(cashFlow) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '../../components/common';
+import { AccountsIllustration } from '../shared/AccountsIllustration';
 import { PlanNotices } from '../shared/PlanNotices';
-import { AccountsIllustration } from './AccountsIllustration';
 import { HouseholdButton } from './HouseholdButton';
 import { SetupChecklist } from './SetupChecklist';
 

@@ -11,9 +11,9 @@ import {
   selectSharedScenarioPlan,
   selectSharedScenarioProjection,
 } from '../../store';
-import { PartnerView } from '../accounts/PartnerView';
 import { AnswerCards } from '../answers/AnswerCards';
 import { useExplanation } from '../explanations/useExplanation';
+import { PartnerView } from '../shared/PartnerView';
 import { ScenarioPicker } from '../shared/ScenarioPicker';
 import { NoticesSheet } from './CurveNotices';
 import { ExploreGrid } from './ExploreGrid';

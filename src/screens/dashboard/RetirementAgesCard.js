@@ -9,8 +9,8 @@ import { AgeSlider } from '../../components/forms/AgeSlider';
 import { spacing } from '../../constants/theme';
 import { listAdjustablePeople, resolvePerson } from '../../engine';
 import { selectHasDraftRetireAges } from '../../store';
+import { UnsavedAgesBar } from '../shared/UnsavedAgesBar';
 import { useLivePlan } from './LivePlan';
-import { UnsavedAgesBar } from './UnsavedAgesBar';
 
 function PersonSlider({ person, minimumAge }) {
   const { id, displayLabel, role } = person;

@@ -5,8 +5,8 @@ import { useSelector } from 'react-redux';
 import { AppText, PendingBadge, StatusBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { selectPendingRecordIds, selectPeople } from '../../store';
+import { findAuthor, getShortName } from '../../utils/describeScenario';
 import { formatDate } from '../../utils/format';
-import { findAuthor, getShortName } from '../scenarios/describeScenario';
 
 /** Returns the person who logged `decision`, as they are now, or else as its snapshot has them. */
 export function useDecisionAuthor({ loggedBy, scenarioSnapshot }) {

@@ -11,15 +11,15 @@ import {
   SegmentedControl,
   SignalBadge,
 } from '../../components/common';
+import { useViewer } from '../../hooks/useViewer';
 import { selectDecisionById, selectDollarMode, selectStartYear } from '../../store';
-import { MissingRecordScreen } from '../accounts/MissingRecordScreen';
-import { useViewer } from '../accounts/useViewer';
-import { listScenarioRows } from '../scenarios/assumptionRows';
-import { listFigureRows } from '../scenarios/figureRows';
-import { ValueCard } from '../scenarios/ValueCard';
+import { listScenarioRows } from '../../utils/assumptionRows';
+import { listFigureRows } from '../../utils/figureRows';
+import { describeDollars, listHouseholdRows } from '../../utils/snapshotRows';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { ValueCard } from '../shared/ValueCard';
 import { DecisionByline } from './DecisionByline';
 import { FrozenAccounts, FrozenCashFlows } from './FrozenRecords';
-import { describeDollars, listHouseholdRows } from './snapshotRows';
 import { ThenAndNow } from './ThenAndNow';
 
 function FrozenFigures({ snapshot }) {

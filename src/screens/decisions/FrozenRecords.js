@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
+import { formatYearlyAmount } from '../../utils/assumptionRows';
+import { describePeriod, getDuration } from '../../utils/cashFlowPeriod';
+import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../../utils/cashFlowTypes';
+import { findAuthor, getShortName } from '../../utils/describeScenario';
 import { formatCurrency, formatPercent } from '../../utils/format';
-import { RecordList, RecordRow, RowTags } from '../accounts/RowParts';
-import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../cashFlows/cashFlowTypes';
-import { describePeriod, getDuration } from '../cashFlows/period';
-import { formatYearlyAmount } from '../scenarios/assumptionRows';
-import { findAuthor, getShortName } from '../scenarios/describeScenario';
+import { RecordList, RecordRow, RowTags } from '../shared/RowParts';
 
 /** A row in the color of the holder of `record`, whom it names if there are two `people`. */
 function HeldRow({ record, people, captions, ...rowProps }) {

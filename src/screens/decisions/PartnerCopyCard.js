@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Hint, InsetPanel } from '../../components/common';
-import { PartnerView } from '../accounts/PartnerView';
-import { useViewer } from '../accounts/useViewer';
+import { useScenarioResult } from '../../hooks/useScenarioResult';
+import { useViewer } from '../../hooks/useViewer';
 import { ScenarioOutcome } from '../scenarios/ScenarioSummary';
-import { useScenarioResult } from '../scenarios/useScenarioResult';
+import { PartnerView } from '../shared/PartnerView';
 
 /** What the partner's copy of a decision on `scenarioId` would hold. */
 export function PartnerCopyCard({ scenarioId }) {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { AppText, InsetPanel, KeyValueRow, SignalBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { selectDollarMode, selectStartYear } from '../../store';
-import { describeDollars, listSummaryRows } from './snapshotRows';
+import { describeDollars, listSummaryRows } from '../../utils/snapshotRows';
 
 /** The signal, ages, spending and outcome of `snapshot`, below `title`. */
 export function SnapshotPanel({ snapshot, title }) {

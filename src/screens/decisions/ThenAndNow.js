@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 
 import { AppText, Card, Hint, Icon, Notice, SignalBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
+import { useScenarioResult } from '../../hooks/useScenarioResult';
 import { selectDollarMode } from '../../store';
-import { ComparisonTable } from '../scenarios/ComparisonTable';
-import { useScenarioResult } from '../scenarios/useScenarioResult';
+import { ComparisonTable } from '../shared/ComparisonTable';
 import { compareWithNow } from './compareWithNow';
 
 function LabeledSignal({ label, signal }) {

@@ -9,7 +9,7 @@ import {
   selectActiveScenario,
   selectHasDraftRetireAges,
 } from '../../store';
-import { describeRetireAges } from '../scenarios/describeScenario';
+import { describeRetireAges } from '../../utils/describeScenario';
 
 /** Warns if the sliders have unsaved positions on the scenario of `plan`, which is as saved. */
 export function UnsavedAgesNotice({ plan }) {

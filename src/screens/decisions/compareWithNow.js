@@ -1,8 +1,8 @@
 import { i18n } from '../../i18n';
+import { listDifferingRows, listScenarioRows } from '../../utils/assumptionRows';
+import { listFigureRows } from '../../utils/figureRows';
 import { formatPercent } from '../../utils/format';
-import { listDifferingRows, listScenarioRows } from '../scenarios/assumptionRows';
-import { listFigureRows } from '../scenarios/figureRows';
-import { listHouseholdRows } from './snapshotRows';
+import { listHouseholdRows } from '../../utils/snapshotRows';
 
 /** Returns the figures of `snapshot` with each `today` amount in the dollars of `year`. */
 function restateFigures({ figures, household, startYear }, year) {

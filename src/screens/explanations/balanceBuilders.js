@@ -1,6 +1,6 @@
 import { getRollForward } from '../../engine';
 import { formatPercent } from '../../utils/format';
-import { convertAmount } from './yearFigures';
+import { convertAmount } from '../../utils/yearFigures';
 
 const OPENING_ICON = 'wallet-outline';
 

@@ -1,4 +1,6 @@
 import { formatCompactCurrency, formatCurrency } from '../../utils/format';
+import { formatGroup } from '../../utils/formatGroup';
+import { YEAR_FIGURES } from '../../utils/yearFigures';
 import {
   explainKeyBalance,
   explainNetWorthToday,
@@ -6,7 +8,6 @@ import {
   explainYearEndBalance,
 } from './balanceBuilders';
 import { createContext, createYearContext } from './context';
-import { formatGroup } from './formatGroup';
 import { explainHealthCost } from './healthBuilders';
 import { explainOtherIncome, explainSocialSecurity } from './incomeBuilders';
 import {
@@ -24,7 +25,6 @@ import {
   explainWithdrawal,
   explainYear,
 } from './withdrawalBuilders';
-import { YEAR_FIGURES } from './yearFigures';
 
 const COLUMNS = {
   year: { articleId: 'projection' },

@@ -1,6 +1,6 @@
 import { getKeyFigures, itemizeYear } from '../../engine';
 import { formatCurrency } from '../../utils/format';
-import { convertAmount } from './yearFigures';
+import { convertAmount } from '../../utils/yearFigures';
 
 /**
  * Returns what every builder reads. `createLine(key, amount, params)` makes a line from the text

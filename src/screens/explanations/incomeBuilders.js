@@ -1,4 +1,4 @@
-import { YEAR_FIGURES } from './yearFigures';
+import { YEAR_FIGURES } from '../../utils/yearFigures';
 
 const BENEFIT_SIGNS = { own: 1, spousal: 1, survivor: 1, withheld: -1 };
 

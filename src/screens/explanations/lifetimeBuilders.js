@@ -1,5 +1,5 @@
 import { createTimeline, getTaxYears, sumDollars } from '../../engine';
-import { INCOME_FIGURES, YEAR_FIGURES } from './yearFigures';
+import { INCOME_FIGURES, YEAR_FIGURES } from '../../utils/yearFigures';
 
 const YEARS_PER_DECADE = 10;
 

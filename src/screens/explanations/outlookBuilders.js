@@ -1,8 +1,8 @@
 import { formatCurrency } from '../../utils/format';
+import { convertAmount } from '../../utils/yearFigures';
 import { createRollForwardGroup } from './balanceBuilders';
 import { createYearContext } from './context';
 import { createShortfallGroup } from './withdrawalBuilders';
-import { convertAmount } from './yearFigures';
 
 function createReserveGroup({ projection, dollarMode, createLine }) {
   const { signalReason } = projection;

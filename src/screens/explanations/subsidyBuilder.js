@@ -4,7 +4,7 @@ import {
   compareStrategies,
   runToCompletion,
 } from '../../engine';
-import { convertAmount } from './yearFigures';
+import { convertAmount } from '../../utils/yearFigures';
 
 function createBalanceGroup({ t, dollarMode, createLine }, keeping, ignoring) {
   const [keptBalance, ignoredBalance] = [keeping, ignoring].map(({ years }) =>

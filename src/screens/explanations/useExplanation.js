@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ExplanationSheet } from '../../components/common';
+import { useArticleLink } from '../../hooks/useArticleLink';
 import { selectDollarMode, selectIsPlanOwner } from '../../store';
-import { useArticleLink } from '../faq/useArticleLink';
 import { buildExplanation } from './buildExplanation';
 
 function hasRequestedYear({ years }, { year }) {

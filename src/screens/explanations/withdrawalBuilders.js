@@ -1,5 +1,5 @@
+import { WITHDRAWAL_FIGURES, YEAR_FIGURES } from '../../utils/yearFigures';
 import { createCashFlowLines } from './incomeBuilders';
-import { WITHDRAWAL_FIGURES, YEAR_FIGURES } from './yearFigures';
 
 const HALF_DOLLAR = 0.5;
 

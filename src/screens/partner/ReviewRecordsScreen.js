@@ -11,10 +11,10 @@ import {
   saveCashFlow,
   selectPartnerPerson,
 } from '../../store';
+import { describePeriod, getDuration } from '../../utils/cashFlowPeriod';
+import { CASH_FLOW_TYPE_ICONS } from '../../utils/cashFlowTypes';
 import { formatCurrency } from '../../utils/format';
 import { PartnerAccountsCard } from '../accounts/PartnerAccountsCard';
-import { CASH_FLOW_TYPE_ICONS } from '../cashFlows/cashFlowTypes';
-import { describePeriod, getDuration } from '../cashFlows/period';
 import { ReviewCard } from './ReviewCard';
 import { useReviewGroups } from './useReviewGroups';
 

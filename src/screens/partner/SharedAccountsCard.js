@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { Card } from '../../components/common';
 import { selectOwnAccounts } from '../../store';
-import { PartnerView } from '../accounts/PartnerView';
+import { PartnerView } from '../shared/PartnerView';
 
 /** The user's accounts as a partner sees them. Renders nothing for a user without accounts. */
 export function SharedAccountsCard({ title }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { AppText, Card, DividedList, Hint, ListRow } from '../../components/common';
+import { useArticleLink } from '../../hooks/useArticleLink';
 import { selectCurrentInvite } from '../../store';
-import { useArticleLink } from '../faq/useArticleLink';
 import { InviteStatusBadge } from './InviteStatusBadge';
 import { ReviewNotice } from './ReviewNotice';
 import { RevokeButton } from './RevokeButton';

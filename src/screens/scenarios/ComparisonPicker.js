@@ -8,7 +8,7 @@ import { AppText, Icon, OptionSheet, SignalBadge, Touchable } from '../../compon
 import { useColor } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
 import { selectScenarios } from '../../store';
-import { describeRetireAges, describeScenario } from './describeScenario';
+import { describeRetireAges, describeScenario } from '../../utils/describeScenario';
 
 const SWATCH_SHAPES = { first: 'line', second: 'dashed' };
 

@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 
 import { REFUSAL_REASONS } from '../../../functions/shared/refusalReasons';
 import { BottomSheet, Button, ConfirmDialog, Notice } from '../../components/common';
+import { useViewer } from '../../hooks/useViewer';
 import { selectScenarioDeleteRefusal } from '../../store';
 import { describeRefusal } from '../../utils/describeRefusal';
-import { useViewer } from '../accounts/useViewer';
 
 function BlockedSheet({ name, refusal, onClose }) {
   const { t } = useTranslation('scenarios');

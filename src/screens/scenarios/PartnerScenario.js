@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, Screen } from '../../components/common';
-import { useViewer } from '../accounts/useViewer';
-import { listScenarioRows } from './assumptionRows';
+import { useViewer } from '../../hooks/useViewer';
+import { listScenarioRows } from '../../utils/assumptionRows';
+import { ValueCard } from '../shared/ValueCard';
 import { ScenarioSummary } from './ScenarioSummary';
 import { useScenarioActions } from './useScenarioActions';
-import { ValueCard } from './ValueCard';
 
 /** Read-only view of a partner's scenario. `onDuplicated` receives the id of the user's copy. */
 export function PartnerScenario({ result, onDuplicated, onClose }) {

@@ -13,10 +13,10 @@ import {
   StatusBadge,
 } from '../../components/common';
 import { spacing } from '../../constants/theme';
+import { useScenarioResult } from '../../hooks/useScenarioResult';
 import { selectIsSharing, selectPendingRecordIds } from '../../store';
-import { findAuthor, getShortName } from './describeScenario';
+import { findAuthor, getShortName } from '../../utils/describeScenario';
 import { ScenarioSummary } from './ScenarioSummary';
-import { useScenarioResult } from './useScenarioResult';
 
 /** Projects `scenario` when it mounts, so a virtualized list projects only the rows it renders. */
 export const ScenarioCard = memo(function ScenarioCard({ scenario, isActive, onOpenMenu }) {

@@ -4,6 +4,8 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/common';
 import { FormScreen, TextField } from '../../components/forms';
 import { applyScenarioPatch } from '../../engine';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { useScenarioResult } from '../../hooks/useScenarioResult';
 import {
   createScenario,
   selectActiveScenario,
@@ -11,13 +13,11 @@ import {
   selectUid,
   updateScenario,
 } from '../../store';
-import { MissingRecordScreen } from '../accounts/MissingRecordScreen';
-import { useRecordEditor } from '../accounts/useRecordEditor';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { PartnerScenario } from './PartnerScenario';
 import { ScenarioFields } from './ScenarioFields';
 import { createScenarioSchema, getScenarioValues, listFormPeople } from './scenarioForm';
 import { ScenarioPreview } from './ScenarioPreview';
-import { useScenarioResult } from './useScenarioResult';
 
 /** Edits the scenario of `plan`, or with `isNew` creates one from it and `initialValues`. */
 function ScenarioForm({ plan, isNew, initialValues, onClose }) {

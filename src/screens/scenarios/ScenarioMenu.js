@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { OptionSheet } from '../../components/common';
+import { useViewer } from '../../hooks/useViewer';
 import { selectHasDraftRetireAges } from '../../store';
-import { useViewer } from '../accounts/useViewer';
 import { DeletePrompt } from './DeletePrompt';
 import { RenameSheet } from './RenameSheet';
 import { useScenarioActions } from './useScenarioActions';

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { MAX_LENGTHS, RANGES, STRATEGIES } from '../../../functions/shared/limits';
 import { getBeneficiaries } from '../../engine';
 import { i18n } from '../../i18n';
+import { getShortName } from '../../utils/describeScenario';
 import {
   createAmountSchema,
   createChoiceSchema,
@@ -12,7 +13,6 @@ import {
   createTextSchema,
 } from '../../utils/fieldSchemas';
 import { getCurrentAge } from '../../utils/personForm';
-import { getShortName } from './describeScenario';
 
 /** Returns each person as in `getBeneficiaries`, with `role`, `name`, `age` and `claimOptions`. */
 export function listFormPeople(plan, today) {

@@ -1,12 +1,12 @@
 // A phrase is `{ text, emphasis }`, where `emphasis` is an optional substring to print in bold.
 import { i18n } from '../../i18n';
+import { resolvePeople } from '../../utils/describeScenario';
 import {
   formatCompactDistance,
   formatCurrency,
   formatPercent,
   getCompactDifference,
 } from '../../utils/format';
-import { resolvePeople } from './describeScenario';
 
 const getText = (key, values) => i18n.t(`scenarios:tradeOff.${key}`, values);
 

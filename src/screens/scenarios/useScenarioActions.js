@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useSnackbar } from '../../components/common';
 import { useHaptics } from '../../components/theme/haptics';
+import { useCountLimit } from '../../hooks/useCountLimit';
 import {
   deleteScenario,
   duplicateScenario,
@@ -14,7 +15,6 @@ import {
 } from '../../store';
 import { describeRefusal } from '../../utils/describeRefusal';
 import { getScenarioCopyName } from '../../utils/scenarioCopyName';
-import { useCountLimit } from '../accounts/useCountLimit';
 
 /** Returns a handler that opens the editor for a new scenario, or reports the count limit. */
 export function useAddScenario() {

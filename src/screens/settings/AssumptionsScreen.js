@@ -13,10 +13,10 @@ import {
   selectToday,
 } from '../../store';
 import { formatCurrency } from '../../utils/format';
+import { RowCard } from '../shared/RowCard';
 import { AssumptionsFields } from './AssumptionsFields';
 import { createAssumptionsSchema } from './assumptionsForm';
 import { AssumptionsSummary } from './AssumptionsSummary';
-import { RowCard } from './RowCard';
 import { useFinishEditing } from './useFinishEditing';
 
 /** Spending is a scenario field, but users look for it among the assumptions. */

@@ -10,10 +10,10 @@ import {
   setThemeMode,
 } from '../../store';
 import { SignOutRow } from '../auth/SignOutRow';
+import { RowCard } from '../shared/RowCard';
 import { HouseholdCard } from './HouseholdCard';
 import { PlanLinks } from './PlanLinks';
 import { ProfileLinks } from './ProfileLinks';
-import { RowCard } from './RowCard';
 
 const THEME_MODES = ['auto', 'light', 'dark'];
 

@@ -12,7 +12,7 @@ import {
   selectIsSharing,
   selectPartnerPerson,
 } from '../../store';
-import { RowCard } from './RowCard';
+import { RowCard } from '../shared/RowCard';
 
 function selectPartnerStatus(state) {
   if (selectIsSharing(state)) return 'joined';

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { ListRow, PendingBadge, PersonAvatar } from '../../components/common';
 import { selectPendingRecordIds, selectPeople, selectQueuedCallId } from '../../store';
+import { RowCard } from '../shared/RowCard';
 import { selectPersonAccess } from './personAccess';
-import { RowCard } from './RowCard';
 
 function PersonRow({ person }) {
   const { t } = useTranslation('settings', { keyPrefix: 'more' });

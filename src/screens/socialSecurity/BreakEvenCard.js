@@ -7,7 +7,7 @@ import { Card, SegmentedControl } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { calculateBreakEven, listBreakEvenOptions } from '../../engine';
 import { formatCompactCurrency } from '../../utils/format';
-import { InfoSheet } from '../faq/InfoSheet';
+import { InfoSheet } from '../shared/InfoSheet';
 import { PersonSwitch } from '../shared/PersonSwitch';
 
 function BreakEvenSheet({ result, name, onClose }) {

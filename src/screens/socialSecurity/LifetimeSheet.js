@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
-import { formatGroup } from '../explanations/formatGroup';
-import { InfoSheet } from '../faq/InfoSheet';
+import { formatGroup } from '../../utils/formatGroup';
+import { InfoSheet } from '../shared/InfoSheet';
 
 function listBenefitLines(person, t) {
   const { name, pia, piaPct, ownMonthly, spousalMonthly, lifetimeBenefits } = person;

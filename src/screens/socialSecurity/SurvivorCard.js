@@ -9,7 +9,7 @@ import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { calculateSurvivorOutcome, createTimeline } from '../../engine';
 import { formatCurrency } from '../../utils/format';
-import { InfoSheet } from '../faq/InfoSheet';
+import { InfoSheet } from '../shared/InfoSheet';
 import { PersonSwitch } from '../shared/PersonSwitch';
 
 function getSummaryContext({ reason, isDelayed }) {

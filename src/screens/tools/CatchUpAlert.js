@@ -6,8 +6,8 @@ import { AppText, Hint, InfoButton, PersonAvatar, ProgressBar } from '../../comp
 import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { formatCurrency } from '../../utils/format';
-import { formatGroup } from '../explanations/formatGroup';
-import { InfoSheet } from '../faq/InfoSheet';
+import { formatGroup } from '../../utils/formatGroup';
+import { InfoSheet } from '../shared/InfoSheet';
 
 const NOTES = [
   { key: 'higherLimit', flag: 'hasHigherLimit', icon: 'arrow-up-circle-outline' },

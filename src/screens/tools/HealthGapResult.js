@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Metric, Notice, ProgressBar } from '../../components/common';
 import { formatCurrency, formatPercent } from '../../utils/format';
-import { formatGroup } from '../explanations/formatGroup';
-import { InfoSheet } from '../faq/InfoSheet';
+import { formatGroup } from '../../utils/formatGroup';
+import { InfoSheet } from '../shared/InfoSheet';
 
 const STATUS_TONES = {
   eligible: 'success',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Metric, Notice, ProgressBar } from '../../components/common';
 import { formatCurrency, formatLongDate, formatPercent } from '../../utils/format';
-import { InfoSheet } from '../faq/InfoSheet';
+import { InfoSheet } from '../shared/InfoSheet';
 
 function SavingsCard({ estimate, marginalRatePct }) {
   const { t } = useTranslation('tools');

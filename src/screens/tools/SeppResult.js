@@ -13,9 +13,9 @@ import {
   Touchable,
 } from '../../components/common';
 import { spacing } from '../../constants/theme';
+import { useArticleLink } from '../../hooks/useArticleLink';
 import { formatAge, formatCurrency, formatDate, formatPercent } from '../../utils/format';
-import { InfoSheet } from '../faq/InfoSheet';
-import { useArticleLink } from '../faq/useArticleLink';
+import { InfoSheet } from '../shared/InfoSheet';
 
 const DIVISOR_DECIMAL_COUNT = 6;
 

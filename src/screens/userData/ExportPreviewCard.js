@@ -7,7 +7,7 @@ import { NetWorthChart } from '../../components/charts';
 import { Card, Hint, Icon, ListRow, OptionSheet, SignalBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { selectActiveScenario, selectHasDraftRetireAges, selectScenarios } from '../../store';
-import { describeScenario } from '../scenarios/describeScenario';
+import { describeScenario } from '../../utils/describeScenario';
 import { DollarModeToggle } from '../shared/DollarModeToggle';
 import { getNetWorthPoints } from '../shared/netWorthPoints';
 

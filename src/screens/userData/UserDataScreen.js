@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { Card, DividedList, ListRow, Screen, SectionHeader } from '../../components/common';
-import { useArticleLink } from '../faq/useArticleLink';
-import { RowCard } from '../settings/RowCard';
+import { useArticleLink } from '../../hooks/useArticleLink';
+import { RowCard } from '../shared/RowCard';
 import { DeleteUserRow } from './DeleteUserRow';
 import { createUserDataFile } from './files/userDataFile';
 import { useShareAction } from './useShareAction';

@@ -8,8 +8,8 @@ import { ChartLegend, StackedBarChart } from '../../components/charts';
 import { AppText, Card, Divider, Icon, Touchable } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { selectDollarMode } from '../../store';
+import { convertAmount, INCOME_FIGURES } from '../../utils/yearFigures';
 import { getIncomeChartRows } from '../explanations/lifetimeBuilders';
-import { convertAmount, INCOME_FIGURES } from '../explanations/yearFigures';
 
 const SERIES_COLORS = {
   pay: 'seriesSalary',

@@ -1,6 +1,6 @@
+import { JOINT_HOLDER } from '../../../utils/holderField';
 import { createAccountSchema, createDraftAccount, getAccountValues } from '../accountForm';
 import { groupOwnAccounts } from '../accountGroups';
-import { JOINT_HOLDER } from '../holder';
 
 const PEOPLE = [{ id: 'dana' }, { id: 'luis' }];
 const VALUES = {

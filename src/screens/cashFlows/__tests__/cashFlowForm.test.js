@@ -1,6 +1,6 @@
 import { cashFlowSchema } from '../../../../functions/shared/schemas';
+import { describeAges, getSpanFractions } from '../../../utils/cashFlowPeriod';
 import { createCashFlowSchema, getCashFlowValues, getTemplateValues } from '../cashFlowForm';
-import { describeAges, getSpanFractions } from '../period';
 import { TEMPLATES } from '../templates';
 
 const DANA = { id: 'dana', displayLabel: 'Dana', birthDate: '1973-01-04' };

@@ -4,8 +4,8 @@ import { calculateProjection } from '../../../engine';
 import { createPlanArbitrary } from '../../../engine/__tests__/planArbitrary';
 import { i18n } from '../../../i18n';
 import { formatCompactCurrency, formatCurrency } from '../../../utils/format';
+import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 import { buildExplanation } from '../buildExplanation';
-import { convertAmount, YEAR_FIGURES } from '../yearFigures';
 
 const SEED = 2027;
 const COLUMN_NAMES = ['year', ...Object.keys(YEAR_FIGURES)];

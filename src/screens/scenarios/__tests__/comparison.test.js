@@ -1,5 +1,5 @@
-import { listDifferingRows, listScenarioRows } from '../assumptionRows';
-import { listFigureRows } from '../figureRows';
+import { listDifferingRows, listScenarioRows } from '../../../utils/assumptionRows';
+import { listFigureRows } from '../../../utils/figureRows';
 import { describeTradeOff } from '../tradeOff';
 import { ANN, BEN, createPlan, createResult } from './createPlan';
 

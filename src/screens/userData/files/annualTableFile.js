@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { i18n } from '../../../i18n';
-import { convertAmount, YEAR_FIGURES } from '../../explanations/yearFigures';
+import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 import { createFileName } from './fileName';
 
 // Excel reads a CSV file as UTF-8 only after a byte order mark.

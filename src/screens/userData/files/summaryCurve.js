@@ -10,7 +10,7 @@ import {
 import { lightColors as colors } from '../../../constants/theme';
 import { TONES } from '../../../constants/tones';
 import { i18n } from '../../../i18n';
-import { resolvePeople } from '../../scenarios/describeScenario';
+import { resolvePeople } from '../../../utils/describeScenario';
 import { getNetWorthPoints } from '../../shared/netWorthPoints';
 import { markup } from './markup';
 

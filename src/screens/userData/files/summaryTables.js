@@ -1,10 +1,10 @@
 import { sumBy } from '../../../engine/sumBy';
 import { i18n } from '../../../i18n';
+import { formatYearlyAmount, formatYesNo } from '../../../utils/assumptionRows';
+import { describePeriod, getDuration } from '../../../utils/cashFlowPeriod';
+import { findAuthor, getShortName } from '../../../utils/describeScenario';
 import { formatCurrency, formatPercent, formatTableCurrency } from '../../../utils/format';
-import { describePeriod, getDuration } from '../../cashFlows/period';
-import { convertAmount, YEAR_FIGURES } from '../../explanations/yearFigures';
-import { formatYearlyAmount, formatYesNo } from '../../scenarios/assumptionRows';
-import { findAuthor, getShortName } from '../../scenarios/describeScenario';
+import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 import { createTableLayout } from '../../withdrawals/table/tableLayout';
 import { markup } from './markup';
 

@@ -7,7 +7,7 @@ import { useColor } from '../../../components/theme/useAppTheme';
 import { spacing } from '../../../constants/theme';
 import { TONES } from '../../../constants/tones';
 import { formatCurrency, formatTableCurrency } from '../../../utils/format';
-import { convertAmount, YEAR_FIGURES } from '../../explanations/yearFigures';
+import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 import { MAX_FONT_SCALE } from './tableLayout';
 
 const MILESTONE_ICONS = {

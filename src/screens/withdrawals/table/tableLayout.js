@@ -1,6 +1,6 @@
 import { getMilestones } from '../../../engine';
 import { formatCurrency } from '../../../utils/format';
-import { convertAmount, YEAR_FIGURES } from '../../explanations/yearFigures';
+import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 
 /** Text in the table scales up to this factor, and every size below scales with it. */
 export const MAX_FONT_SCALE = 1.6;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectIsSharing, selectPartnerPerson } from '../../store';
+import { selectIsSharing, selectPartnerPerson } from '../store';
 
 /**
  * Describes who reads the user's shared records: `partner` (a member, a placeholder or null),

@@ -1,5 +1,5 @@
-import { i18n } from '../../i18n';
-import { createChoiceSchema } from '../../utils/fieldSchemas';
+import { i18n } from '../i18n';
+import { createChoiceSchema } from './fieldSchemas';
 
 /** The form value of a null `holderId`, since null in a form means that nothing is selected. */
 export const JOINT_HOLDER = 'joint';

@@ -1,13 +1,8 @@
 // Read-only rows of a decision's snapshot, each `{ id, label, value }`.
-import { i18n } from '../../i18n';
-import {
-  formatCompactCurrency,
-  formatCurrency,
-  formatDate,
-  formatPercent,
-} from '../../utils/format';
-import { formatYearlyAmount, formatYesNo } from '../scenarios/assumptionRows';
-import { getShortName, resolvePeople } from '../scenarios/describeScenario';
+import { i18n } from '../i18n';
+import { formatYearlyAmount, formatYesNo } from './assumptionRows';
+import { getShortName, resolvePeople } from './describeScenario';
+import { formatCompactCurrency, formatCurrency, formatDate, formatPercent } from './format';
 
 const getText = (key, values) => i18n.t(`decisions:${key}`, values);
 

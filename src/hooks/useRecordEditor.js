@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { useSnackbar } from '../../components/common';
-import { useAppForm } from '../../components/forms';
-import { useHaptics } from '../../components/theme/haptics';
-import { describeRefusal } from '../../utils/describeRefusal';
+import { useSnackbar } from '../components/common';
+import { useAppForm } from '../components/forms';
+import { useHaptics } from '../components/theme/haptics';
+import { describeRefusal } from '../utils/describeRefusal';
 
 /**
  * Returns the `form` of a record whose stored form values are `values`. Fields that the user has

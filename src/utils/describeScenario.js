@@ -1,8 +1,8 @@
 // Short descriptions of a scenario. `plan` is the engine's input, or a decision's snapshot.
-import { resolvePerson } from '../../engine';
-import { i18n } from '../../i18n';
-import { formatCompactCurrency } from '../../utils/format';
-import { truncateText } from '../../utils/truncateText';
+import { resolvePerson } from '../engine';
+import { i18n } from '../i18n';
+import { formatCompactCurrency } from './format';
+import { truncateText } from './truncateText';
 
 const MAX_NAME_LENGTH = 12;
 

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { getKeyFigures } from '../../engine';
+import { getKeyFigures } from '../engine';
 import {
   selectScenarioPlan,
   selectScenarioProjection,
   selectSharedScenarioPlan,
   selectSharedScenarioProjection,
-} from '../../store';
+} from '../store';
 
 /**
  * Returns `{ plan, projection, figures }` of a saved scenario, or null if it does not exist.

@@ -1,5 +1,5 @@
-import { getBirthYear } from '../../engine/dates';
-import { i18n } from '../../i18n';
+import { getBirthYear } from '../engine/dates';
+import { i18n } from '../i18n';
 
 export const DURATIONS = ['once', 'range', 'life'];
 

@@ -1,7 +1,7 @@
 // A side is `{ people, figures }`: a plan's people and the result of `getKeyFigures` for it.
-import { i18n } from '../../i18n';
-import { formatCompactCurrency, formatCompactDifference } from '../../utils/format';
+import { i18n } from '../i18n';
 import { getShortName } from './describeScenario';
+import { formatCompactCurrency, formatCompactDifference } from './format';
 
 const getText = (key, values) => i18n.t(`scenarios:figures.${key}`, values);
 

@@ -2,8 +2,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectCurrentPerson, selectPeople } from '../../store';
-import { JOINT_HOLDER } from './holder';
+import { selectCurrentPerson, selectPeople } from '../store';
+import { JOINT_HOLDER } from '../utils/holderField';
 
 /** Returns the plan's `people`, the `currentPerson` and `describeHolder(holderId)`. */
 export function useHolders() {

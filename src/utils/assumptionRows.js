@@ -1,6 +1,6 @@
-import { i18n } from '../../i18n';
-import { formatCurrency, formatPercent } from '../../utils/format';
+import { i18n } from '../i18n';
 import { resolvePeople } from './describeScenario';
+import { formatCurrency, formatPercent } from './format';
 
 const getText = (key, values) => i18n.t(`scenarios:assumptions.${key}`, values);
 

@@ -1,5 +1,5 @@
 import { ExplanationSheet } from '../../components/common';
-import { useArticleLink } from './useArticleLink';
+import { useArticleLink } from '../../hooks/useArticleLink';
 
 /** An `ExplanationSheet` that links to the FAQ article `articleId`. Mount it only while open. */
 export function InfoSheet({ articleId, onClose, ...explanation }) {

@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 
 import { VisibilityBadge } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
+import { useHolders } from '../../hooks/useHolders';
 import { selectOwnAccountsAsShared } from '../../store';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
 import { AlignedAmount, RecordList, RecordRow, RowTags } from './RowParts';
-import { useHolders } from './useHolders';
 
 function FullAccountRow({ account, role, holderCaption, onOpen }) {
   const { t } = useTranslation('accounts');

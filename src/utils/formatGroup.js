@@ -1,4 +1,4 @@
-import { formatCurrency } from '../../utils/format';
+import { formatCurrency } from './format';
 import { roundLines } from './roundLines';
 
 function getOperator(amount, index) {

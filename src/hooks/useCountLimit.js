@@ -1,6 +1,6 @@
-import { MAX_COUNTS } from '../../../functions/shared/limits';
-import { useSnackbar } from '../../components/common';
-import { describeRefusal } from '../../utils/describeRefusal';
+import { MAX_COUNTS } from '../../functions/shared/limits';
+import { useSnackbar } from '../components/common';
+import { describeRefusal } from '../utils/describeRefusal';
 
 /** Returns `startAdding`, or a handler that reports the limit once `ownCount` has reached it. */
 export function useCountLimit(collectionName, ownCount, startAdding) {

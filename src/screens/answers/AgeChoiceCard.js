@@ -7,9 +7,9 @@ import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { SIGNAL_ICONS } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { selectHasDraftRetireAges } from '../../store';
+import { describeAges, describeOutcome } from '../../utils/trialText';
 import { UnsavedAgesBar } from '../shared/UnsavedAgesBar';
 import { findTrial } from './ageMapCells';
-import { describeAges, describeOutcome } from './trialText';
 
 /** Describes a year sooner for a green `trial`, and a year later for any other. */
 function describeNeighbor(t, map, ages, trial) {

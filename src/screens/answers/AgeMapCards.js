@@ -9,9 +9,9 @@ import { spacing } from '../../constants/theme';
 import { createTimeline } from '../../engine';
 import { selectDollarMode, selectRetireAges, setDraftRetireAges } from '../../store';
 import { formatCellAmount } from '../../utils/format';
+import { describeOutcome, getPersonName } from '../../utils/trialText';
 import { AgeChoiceCard } from './AgeChoiceCard';
 import { findTrial, getCellAges, listPersonIds } from './ageMapCells';
-import { describeOutcome, getPersonName } from './trialText';
 import { useAgeMap } from './useAgeMap';
 
 /** The grid for `plan`, a saved scenario in which someone's retirement age is adjustable. */

@@ -6,8 +6,8 @@ import { ChartLegend, NetWorthChart } from '../../components/charts';
 import { AppText, DividedList, InsetPanel, SignalBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { applyScenarioPatch, calculateProjection } from '../../engine';
-import { getNetWorthPoints } from '../shared/netWorthPoints';
-import { describeOutcome } from './trialText';
+import { getNetWorthPoints } from '../../utils/netWorthPoints';
+import { describeOutcome } from '../../utils/trialText';
 
 const CHART_HEIGHT = 180;
 

@@ -5,7 +5,7 @@
 import { listAdjustablePeople, resolvePerson, RETIRE_AGE_RANGE } from '../../engine';
 import { i18n } from '../../i18n';
 import { formatCurrency } from '../../utils/format';
-import { describeAges, getPersonName } from './trialText';
+import { describeAges, getPersonName } from '../../utils/trialText';
 
 const AGE_LIMITS = { minimumAge: RETIRE_AGE_RANGE.min, maximumAge: RETIRE_AGE_RANGE.max };
 

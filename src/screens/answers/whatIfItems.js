@@ -1,7 +1,7 @@
 import { listWhatIfs } from '../../engine';
 import { i18n } from '../../i18n';
 import { formatPercent } from '../../utils/format';
-import { describeOutcome, getPersonName } from './trialText';
+import { describeOutcome, getPersonName } from '../../utils/trialText';
 
 const t = i18n.getFixedT(null, 'answers');
 

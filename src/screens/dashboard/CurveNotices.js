@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Hint, Icon, Notice, Touchable } from '../../components/common';
 import { useColor } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
-import { usePlanNotices } from '../shared/usePlanNotices';
+import { usePlanNotices } from '../../hooks/usePlanNotices';
 
 const HIT_SLOP = { top: spacing.xs, bottom: spacing.md };
 

@@ -6,7 +6,7 @@ import { SignalBadge, SignalSummary } from '../../components/common';
 import { useHaptics } from '../../components/theme/haptics';
 import { selectDollarMode } from '../../store';
 import { formatCompactCurrency } from '../../utils/format';
-import { getNetWorthPoints } from '../shared/netWorthPoints';
+import { getNetWorthPoints } from '../../utils/netWorthPoints';
 import { useLivePlan } from './LivePlan';
 
 /** Plays an impact when `signal` changes during a drag, and not for a partner's edit. */

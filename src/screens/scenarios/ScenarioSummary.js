@@ -8,7 +8,7 @@ import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
 import { selectDollarMode } from '../../store';
 import { describeOutcome, describeScenario } from '../../utils/describeScenario';
-import { getNetWorthPoints } from '../shared/netWorthPoints';
+import { getNetWorthPoints } from '../../utils/netWorthPoints';
 
 const SPARKLINE_WIDTHS = { regular: 100, narrow: 64 };
 

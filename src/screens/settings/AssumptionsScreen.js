@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ListRow, Screen } from '../../components/common';
 import { FormScreen, useAppForm } from '../../components/forms';
+import { useFinishEditing } from '../../hooks/useFinishEditing';
 import {
   saveAssumptions,
   selectActiveScenario,
@@ -17,7 +18,6 @@ import { RowCard } from '../shared/RowCard';
 import { AssumptionsFields } from './AssumptionsFields';
 import { createAssumptionsSchema } from './assumptionsForm';
 import { AssumptionsSummary } from './AssumptionsSummary';
-import { useFinishEditing } from './useFinishEditing';
 
 /** Spending is a scenario field, but users look for it among the assumptions. */
 function SpendingLink() {

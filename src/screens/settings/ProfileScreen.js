@@ -5,13 +5,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, ConfirmDialog } from '../../components/common';
 import { FormScreen, useAppForm } from '../../components/forms';
+import { useFinishEditing } from '../../hooks/useFinishEditing';
 import { addPartner, removePartner, selectToday } from '../../store';
 import { applyScenarioAges } from './personEdits';
 import { PersonGate } from './PersonGate';
 import { ProfileFields } from './ProfileFields';
 import { createProfileSchema, getProfileValues } from './profileForm';
 import { ScenarioAgesNotice } from './ScenarioAgesNotice';
-import { useFinishEditing } from './useFinishEditing';
 import { useSavePerson } from './useSavePerson';
 
 function useProfileForm(person, today) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useFinishEditing } from '../../hooks/useFinishEditing';
 import {
   resetDraftRetireAges,
   savePerson,
@@ -10,7 +11,6 @@ import {
 } from '../../store';
 import { getScenarioCopyName } from '../../utils/scenarioCopyName';
 import { splitPersonEdit } from './personEdits';
-import { useFinishEditing } from './useFinishEditing';
 
 /** Returns the submit handler of `form`, which edits `person`. */
 export function useSavePerson(form, person, savedMessage) {

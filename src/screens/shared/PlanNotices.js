@@ -1,5 +1,5 @@
 import { Notice } from '../../components/common';
-import { usePlanNotices } from './usePlanNotices';
+import { usePlanNotices } from '../../hooks/usePlanNotices';
 
 /** One `Notice` for each gap in the projected data, as siblings. */
 export function PlanNotices() {

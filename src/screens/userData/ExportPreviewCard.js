@@ -8,8 +8,8 @@ import { Card, Hint, Icon, ListRow, OptionSheet, SignalBadge } from '../../compo
 import { spacing } from '../../constants/theme';
 import { selectActiveScenario, selectHasDraftRetireAges, selectScenarios } from '../../store';
 import { describeScenario } from '../../utils/describeScenario';
+import { getNetWorthPoints } from '../../utils/netWorthPoints';
 import { DollarModeToggle } from '../shared/DollarModeToggle';
-import { getNetWorthPoints } from '../shared/netWorthPoints';
 
 const CHART_HEIGHT = 150;
 

@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 
 import { Card, Divider, HeaderButton, Hint, Screen } from '../../components/common';
 import { spacing } from '../../constants/theme';
+import { usePlanNotices } from '../../hooks/usePlanNotices';
 import { selectActivePlan, selectActiveProjection } from '../../store';
 import { useExplanation } from '../explanations/useExplanation';
 import { DollarModeToggle } from '../shared/DollarModeToggle';
-import { usePlanNotices } from '../shared/usePlanNotices';
 import { NoAccountsState } from './NoAccountsState';
 import { StrategyMenu } from './StrategyMenu';
 import { ScrollHint } from './table/ScrollHint';

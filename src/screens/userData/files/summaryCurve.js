@@ -11,7 +11,7 @@ import { lightColors as colors } from '../../../constants/theme';
 import { TONES } from '../../../constants/tones';
 import { i18n } from '../../../i18n';
 import { resolvePeople } from '../../../utils/describeScenario';
-import { getNetWorthPoints } from '../../shared/netWorthPoints';
+import { getNetWorthPoints } from '../../../utils/netWorthPoints';
 import { markup } from './markup';
 
 const SIZE = { width: 720, height: 190, topInset: 10 };

@@ -6,7 +6,7 @@ import { listScenarioRows } from '../../../utils/assumptionRows';
 import { listFigureRows } from '../../../utils/figureRows';
 import { formatLongDate, formatPercent } from '../../../utils/format';
 import { listHouseholdRows } from '../../../utils/snapshotRows';
-import { describeOutcome } from '../../answers/trialText';
+import { describeOutcome } from '../../../utils/trialText';
 import { createFileName } from './fileName';
 import { markup } from './markup';
 import { renderCurve } from './summaryCurve';

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { isStateTaxEstimated } from '../../engine';
+import { isStateTaxEstimated } from '../engine';
 import {
   selectHousehold,
   selectPartnerAccounts,
   selectPartnerPerson,
   selectRecordsToReview,
   selectRecordsWithoutHolder,
-} from '../../store';
-import { formatPercent } from '../../utils/format';
+} from '../store';
+import { formatPercent } from '../utils/format';
 
 /** Returns `{ id, tone, icon, title, message, action }` for each gap in the projected data. */
 export function usePlanNotices() {

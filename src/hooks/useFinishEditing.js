@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSnackbar } from '../../components/common';
-import { useHaptics } from '../../components/theme/haptics';
-import { describeRefusal } from '../../utils/describeRefusal';
+import { useSnackbar } from '../components/common';
+import { useHaptics } from '../components/theme/haptics';
+import { describeRefusal } from '../utils/describeRefusal';
 
 /**
  * Returns `finishEditing(outcome, message)` for the outcome of a thunk. A refusal is shown and

@@ -1,6 +1,6 @@
-import { i18n } from '../../i18n';
-import { getShortName } from '../../utils/describeScenario';
-import { formatCompactCurrency } from '../../utils/format';
+import { i18n } from '../i18n';
+import { getShortName } from './describeScenario';
+import { formatCompactCurrency } from './format';
 
 export function getPersonName({ people }, personId) {
   return getShortName(people.find(({ id }) => id === personId));

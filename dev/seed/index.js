@@ -1,8 +1,8 @@
 // Seeds the emulators through the same callables and rules that the app uses.
 import { readHolderIds, seedRecords } from './seedRecords';
-import { runAsUser, seedUser } from './seedUser';
+import { callAsUser, runAsUser, seedUser } from './seedUser';
 
-export { runAsUser, seedUser };
+export { callAsUser, runAsUser, seedUser };
 
 async function seedMember(sample, role, enterHousehold) {
   const user = await seedUser(sample.email);
@@ -26,11 +26,8 @@ export function seedPlan(sample) {
 }
 
 /** Returns the code of a pending invitation from `owner`. */
-export function seedInvite(owner) {
-  return runAsUser(
-    owner,
-    async ({ callFunction }) => (await callFunction('createInvite')).inviteId,
-  );
+export async function seedInvite(owner) {
+  return (await callAsUser(owner, 'createInvite')).inviteId;
 }
 
 /** Creates two users who share one plan. Returns `{ owner, spouse, inviteId }`. */

@@ -29,3 +29,8 @@ export async function runAsUser(user, action) {
     await disposeClients(clients);
   }
 }
+
+/** Calls the callable `name` with `input`, signed in as `user`. */
+export function callAsUser(user, name, input) {
+  return runAsUser(user, ({ callFunction }) => callFunction(name, input));
+}

@@ -1,15 +1,14 @@
-import { runAsUser, seedCouple, seedPlan } from '../../dev/seed';
+import { callAsUser, seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { enterAccount, openAccounts } from '../support/accounts';
 import {
-  confirmDialog,
-  enterAccount,
-  fillFields,
-  getDialog,
   getRow,
-  openAccounts,
+  getDialog,
+  confirmDialog,
   pressRadio,
   selectOption,
-} from '../support/accounts';
+  fillFields,
+} from '../support/controls';
 import { expect, getField, getVisibleText, pressButton, test } from '../support/phone';
 
 const PRIVATE_SAVINGS = { name: 'Quiet savings', type: 'other', balance: 41250 };
@@ -173,7 +172,7 @@ test('an account in a former partner’s name is left out until it is reassigned
   const page = await openAccounts(openPhone, owner);
   await expect(getVisibleText(page, 'In Luis’s name')).toBeVisible();
 
-  await runAsUser(owner, ({ callFunction }) => callFunction('revokeInvite', { inviteId }));
+  await callAsUser(owner, 'revokeInvite', { inviteId });
   await expect(getVisibleText(page, 'Left out of your plan')).toBeVisible();
   await pressButton(page, 'Side Roth');
   await selectOption(page, 'In whose name', 'You');

@@ -1,7 +1,9 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { dragSlider, holdSlider } from '../support/ageSlider';
-import { getAnswer, getSignal, readAnswer } from '../support/answers';
+import { getAnswer, readAnswer } from '../support/answers';
+import { parseDigits } from '../support/controls';
+import { getSignal, expectSliderAge } from '../support/dashboard';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
 import { chooseAction } from '../support/scenarios';
 
@@ -14,13 +16,6 @@ async function openCouple(openPhone, annualSpending) {
   const { owner } = await seedCouple({ ...DANA, scenario, scenarios: [] }, LUIS);
   return openPhone({ user: owner });
 }
-
-function expectSliderAge(page, name, age) {
-  const slider = page.getByRole('slider', { name: `Retirement age for ${name}` });
-  return expect(slider).toHaveAttribute('aria-valuenow', String(age));
-}
-
-const parseDigits = (text) => Number(text.replace(/\D/g, ''));
 
 test('the earliest year is on track, and one year sooner is not', async ({ openPhone }) => {
   const page = await openCouple(openPhone, 110_000);

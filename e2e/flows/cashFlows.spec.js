@@ -1,6 +1,7 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import { confirmDialog, fillFields, getRow, openAccounts } from '../support/accounts';
+import { openAccounts } from '../support/accounts';
+import { getRow, confirmDialog, fillFields } from '../support/controls';
 import { expect, getVisibleText, openTab, pressButton, test } from '../support/phone';
 
 async function openCashFlows(openPhone, user) {

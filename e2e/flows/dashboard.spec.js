@@ -1,22 +1,11 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { dragSlider, holdSlider } from '../support/ageSlider';
+import { getCurve, getSignal, getSlider, expectSliderAge } from '../support/dashboard';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
 
 // Green when retiring at 65 and red at 60.
 const SOLO_PLAN = { ...PRIYA, scenario: { name: 'My plan', annualSpending: 52000 } };
-
-function getSlider(page, name) {
-  return page.getByRole('slider', { name: `Retirement age for ${name}` });
-}
-
-function expectAge(page, name, age) {
-  return expect(getSlider(page, name)).toHaveAttribute('aria-valuenow', String(age));
-}
-
-function getSignal(page, name) {
-  return page.getByRole('button', { name: new RegExp(`^${name}\\. `) });
-}
 
 test('acceptance check 5: moving the slider from 65 to 60 redraws the curve and the signal', async ({
   openPhone,
@@ -26,10 +15,10 @@ test('acceptance check 5: moving the slider from 65 to 60 redraws the curve and 
 
   await holdSlider(page, { fromAge: 65, toAge: 60 });
 
-  await expectAge(page, 'Priya', 60);
+  await expectSliderAge(page, 'Priya', 60);
   await expect(getSignal(page, 'Runs short')).toBeVisible();
   const savedPath = await page.getByTestId('comparison-curve').getAttribute('d');
-  await expect(page.getByTestId('net-worth-curve')).not.toHaveAttribute('d', savedPath);
+  await expect(getCurve(page)).not.toHaveAttribute('d', savedPath);
 });
 
 test('acceptance check 9: a plan in Oregon says that state tax is not estimated', async ({
@@ -47,16 +36,16 @@ test('Reset restores the saved age, and Save reaches another phone', async ({ op
 
   await dragSlider(page, { fromAge: 65, toAge: 70 });
   await pressButton(page, 'Reset');
-  await expectAge(page, 'Priya', 65);
+  await expectSliderAge(page, 'Priya', 65);
 
   await dragSlider(page, { fromAge: 65, toAge: 67 });
   const otherPage = await openPhone({ user });
-  await expectAge(otherPage, 'Priya', 65);
+  await expectSliderAge(otherPage, 'Priya', 65);
   await pressButton(page, 'Save');
-  await expectAge(otherPage, 'Priya', 67);
+  await expectSliderAge(otherPage, 'Priya', 67);
 
   await page.reload();
-  await expectAge(page, 'Priya', 67);
+  await expectSliderAge(page, 'Priya', 67);
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
 });
 

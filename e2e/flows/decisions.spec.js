@@ -1,9 +1,9 @@
 import { collection, doc, getDocs, query, where, writeBatch } from 'firebase/firestore';
 
-import { runAsUser, seedCouple, seedPlan } from '../../dev/seed';
+import { callAsUser, runAsUser, seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { dragSlider } from '../support/ageSlider';
-import { fillFields } from '../support/onboarding';
+import { fillFields } from '../support/controls';
 import { expect, getVisibleText, openTab, pressButton, test } from '../support/phone';
 import {
   chooseAction,
@@ -33,15 +33,17 @@ function seedEarlierDecisions(user, decision, count) {
   const { uid, householdId } = user;
   const { scenarioSnapshot } = decision;
   return runAsUser(user, async ({ firestore }) => {
-    for (let index = 1; index <= count; index += 1) {
-      const id = `earlier-${index}`;
-      const loggedAt = decision.loggedAt - index * 86_400_000;
+    const commits = Array.from({ length: count }, (_, index) => {
+      const dayCount = index + 1;
+      const id = `earlier-${dayCount}`;
+      const loggedAt = decision.loggedAt - dayCount * 86_400_000;
       const ref = doc(firestore, 'households', householdId, 'decisions', id);
-      await writeBatch(firestore)
-        .set(ref, { ...decision, id, title: `Earlier ${index}`, loggedAt, updatedAt: loggedAt })
+      return writeBatch(firestore)
+        .set(ref, { ...decision, id, title: `Earlier ${dayCount}`, loggedAt, updatedAt: loggedAt })
         .set(doc(ref, 'private', uid), { id: uid, householdId, scenarioSnapshot })
         .commit();
-    }
+    });
+    await Promise.all(commits);
   });
 }
 
@@ -156,7 +158,7 @@ test('an entry outlasts the end of sharing and the partner’s scenario', async 
   const partnerPage = await openScenarios(openPhone, spouse);
   await openDecision(partnerPage, DECISION.title);
 
-  await runAsUser(spouse, ({ callFunction }) => callFunction('revokeInvite', { inviteId }));
+  await callAsUser(spouse, 'revokeInvite', { inviteId });
 
   await expect(getVisibleText(page, '“More travel” is no longer in your plan')).toBeVisible();
   expect(await readText(page, 'frozen-figures')).toBe(figures);

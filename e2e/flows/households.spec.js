@@ -1,6 +1,7 @@
 // Three households are entered through the screens, and two rows of each annual table are compared
 // with arithmetic done outside the engine. A withdrawal pays for its own tax, so each one is the
 // solution of the equation beside it, whose terms are rounded. Ages are those reached in 2027.
+import { fillFields } from '../support/controls';
 import {
   addAccount,
   editSettings,
@@ -11,7 +12,6 @@ import {
   startOnboarding,
   stepRetireAge,
 } from '../support/households';
-import { fillFields } from '../support/onboarding';
 import { pressButton, test } from '../support/phone';
 
 const PIA_LABEL = 'Monthly benefit at full retirement age';

@@ -1,7 +1,9 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import { confirmDialog, enterAccount, getRow, openAccounts, pressRadio } from '../support/accounts';
+import { enterAccount, openAccounts } from '../support/accounts';
 import { restartOffline } from '../support/connection';
+import { getRow, confirmDialog, pressRadio } from '../support/controls';
+import { getCurve } from '../support/dashboard';
 import { readMarkup, readStorage } from '../support/deviceData';
 import { expect, getVisibleText, openTab, pressButton, signIn, test } from '../support/phone';
 
@@ -46,7 +48,7 @@ test('a restart with no connection opens the plan and keeps the queue', async ({
   await expect(getRow(page, 'Quiet savings')).toContainText('Waiting');
 
   await restartOffline(page);
-  await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(page)).toBeVisible();
   await expect(getVisibleText(page, '1 waiting')).toBeVisible();
 
   await page.context().setOffline(false);

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { seedPlan, seedUser } from '../../dev/seed';
 import { PRIYA } from '../../dev/seed/samples';
 import { PHONE_SIZES, setPhoneSize } from '../support/browser';
-import { acceptDisclaimer, fillAboutYou, fillFields, toggleSwitch } from '../support/onboarding';
+import { confirmDialog, fillFields, toggleSwitch } from '../support/controls';
+import { getCurve } from '../support/dashboard';
+import { acceptDisclaimer, fillAboutYou } from '../support/onboarding';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
 
 const EMPTY_DASHBOARD_TEXT = 'Add your first account';
@@ -34,7 +36,7 @@ test('acceptance check 1: onboarding ends on an empty Dashboard', async ({ openP
   await pressButton(page, 'Create my plan');
 
   await expect(getVisibleText(page, EMPTY_DASHBOARD_TEXT)).toBeVisible();
-  await expect(page.getByTestId('net-worth-curve')).toHaveCount(0);
+  await expect(getCurve(page)).toHaveCount(0);
 });
 
 test('the sign-in survives a restart, and signing out does too', async ({ openPhone }) => {
@@ -43,14 +45,14 @@ test('the sign-in survives a restart, and signing out does too', async ({ openPh
   await pressButton(page, 'Sign in');
   await fillFields(page, { Email: ` ${email.toUpperCase()} `, Password: password });
   await pressButton(page, 'Sign in');
-  await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(page)).toBeVisible();
 
   await page.reload();
-  await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(page)).toBeVisible();
 
   await openTab(page, 'More');
   await pressButton(page, /^Sign out/);
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await confirmDialog(page, 'Sign out');
   await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();

@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { seedCouple, seedInvite, seedPlan, seedUser } from '../../dev/seed';
+import { callAsUser, seedCouple, seedInvite, seedPlan, seedUser } from '../../dev/seed';
 import { expireInvite } from '../../dev/seed/expireInvite';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import { confirmDialog, getRow } from '../support/accounts';
+import { stallCallable } from '../support/connection';
+import { expectText, getRow, confirmDialog, fillFields } from '../support/controls';
+import { getCurve } from '../support/dashboard';
 import { readStorage } from '../support/deviceData';
-import { fillFields } from '../support/onboarding';
 import {
-  callAsUser,
   DANA_WITH_PLACEHOLDER,
-  expectText,
   fillJoinSteps,
   LUIS_SOLO,
   openPartnerScreen,
-  stallCallable,
   submitCode,
 } from '../support/partner';
 import {
@@ -59,9 +57,9 @@ test('a shared link opened while signed out survives creating an account', async
   await pressButton(spousePage, /^(Back|Close)$/);
   await expectText(spousePage, SUCCESS_TEXT);
   await pressButton(spousePage, 'See your plan');
-  await expect(spousePage.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(spousePage)).toBeVisible();
   await spousePage.reload();
-  await expect(spousePage.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(spousePage)).toBeVisible();
 });
 
 test('a solo plan moves in, and each reviews records in the other’s name', async ({
@@ -136,7 +134,7 @@ test('each refused code gives its own reason', async ({ openPhone }) => {
   await expectText(sharingPage, 'You already share a plan.');
   await pressButton(sharingPage, 'Close');
   await sharingPage.reload();
-  await expect(sharingPage.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(sharingPage)).toBeVisible();
 });
 
 test('a code revoked during the steps is refused, and the typed basics stay', async ({

@@ -1,13 +1,15 @@
 import { seedCouple, seedInvite, seedPlan, seedUser } from '../../dev/seed';
 import { DANA, LUIS } from '../../dev/seed/samples';
-import { confirmDialog, getRow, openAccounts, pressRadio } from '../support/accounts';
+import { openAccounts } from '../support/accounts';
+import { expectText, getRow, confirmDialog, pressRadio } from '../support/controls';
+import { getCurve } from '../support/dashboard';
 import {
   readMarkup,
   readResponses,
   readStorage,
   startRecordingResponses,
 } from '../support/deviceData';
-import { expectText, fillJoinSteps, openPartnerScreen } from '../support/partner';
+import { fillJoinSteps, openPartnerScreen } from '../support/partner';
 import { expect, getVisibleText, openTab, pressButton, signIn, test } from '../support/phone';
 import { logDecision } from '../support/scenarios';
 
@@ -161,7 +163,7 @@ test('when the spouse ends sharing, each keeps a plan with nothing of the other'
     await expectText(page, 'Sharing has ended');
     await expectNoTrace(page, listPersonalValues(otherSample));
     await page.reload();
-    await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+    await expect(getCurve(page)).toBeVisible();
     await expectText(page, 'Sharing has ended');
     await pressButton(page, 'Dismiss');
     await expect(getVisibleText(page, 'Sharing has ended')).toBeHidden();

@@ -1,6 +1,6 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import { fillFields } from '../support/onboarding';
+import { fillFields } from '../support/controls';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
 import { chooseAction, getScenarioCard, openMenu, openScenarios } from '../support/scenarios';
 

@@ -1,5 +1,7 @@
 import { seedPlan } from '../../dev/seed';
 import { PRIYA } from '../../dev/seed/samples';
+import { pressRadio } from '../support/controls';
+import { readStorage } from '../support/deviceData';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
 
 test('a form is filled from the keyboard and asks before discarding', async ({ openPhone }) => {
@@ -23,7 +25,9 @@ test('a form is filled from the keyboard and asks before discarding', async ({ o
 test('the theme survives a restart', async ({ openPhone }) => {
   const page = await openPhone({ user: await seedPlan(PRIYA) });
   await openTab(page, 'More');
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await pressRadio(page, 'Dark');
+
+  await expect.poll(() => readStorage(page)).toMatch(/themeMode\W+dark/);
 
   await page.reload();
   await openTab(page, 'More');

@@ -1,12 +1,8 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
-import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { changePerson, DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { pressRadio } from '../support/controls';
 import { expect, getField, getVisibleText, pressButton, test } from '../support/phone';
-import {
-  changePerson,
-  CLAIMED_PARTNER_SAMPLE,
-  getMatrixCells,
-  openSocialSecurity,
-} from '../support/toolScreens';
+import { CLAIMED_PARTNER_SAMPLE, getMatrixCells, openSocialSecurity } from '../support/toolScreens';
 
 async function openPanel(openPhone, user) {
   const page = await openPhone({ user });
@@ -64,7 +60,7 @@ test('a partner who has claimed leaves the other’s open ages working', async (
 
   await pressButton(page, /Dana claims at 67/);
   await expect(page.getByRole('radio', { name: /^At \d\d/ })).toHaveCount(7);
-  await page.getByRole('radio', { name: /^At 68/ }).click();
+  await pressRadio(page, /^At 68/);
 
   // 108% of $3,100.
   await expect(page.getByRole('button', { name: /Dana claims at 68.*\$3,348/ })).toBeVisible();

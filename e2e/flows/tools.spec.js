@@ -1,7 +1,7 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
-import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { changePerson, DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { expect, getField, getVisibleText, pressButton, test } from '../support/phone';
-import { changePerson, openTools } from '../support/toolScreens';
+import { openTools } from '../support/toolScreens';
 
 test('acceptance check 11: SEPP at 55 shows three methods and the lock warning', async ({
   openPhone,

@@ -1,18 +1,12 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
-import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { DANA, LUIS, moveToState, PRIYA } from '../../dev/seed/samples';
+import { pressRadio, parseDigits } from '../support/controls';
+import { getCurve } from '../support/dashboard';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
-import {
-  EARLY_RETIREES,
-  getCell,
-  moveToState,
-  openAnnualTable,
-  openIncomeTab,
-} from '../support/withdrawals';
-
-const parseDollars = (text) => Number(text.replace(/\D/g, ''));
+import { EARLY_RETIREES, getCell, openAnnualTable, openIncomeTab } from '../support/withdrawals';
 
 async function readCell(page, column, year) {
-  return parseDollars(await getCell(page, column, year).innerText());
+  return parseDigits(await getCell(page, column, year).innerText());
 }
 
 function getStrategyFigure(page, strategy, label) {
@@ -61,7 +55,7 @@ test('acceptance check 9: the table of a plan in Oregon has no state tax estimat
 
 test('changing the state changes the curve and the table', async ({ openPhone }) => {
   const page = await openPhone({ user: await seedPlan(moveToState(EARLY_RETIREES, 'TX')) });
-  const curve = page.getByTestId('net-worth-curve');
+  const curve = getCurve(page);
   const texasPath = await curve.getAttribute('d');
   await openTab(page, 'Income');
   await openAnnualTable(page);
@@ -71,7 +65,7 @@ test('changing the state changes the curve and the table', async ({ openPhone })
   await pressButton(page, /^Assumptions/);
   await pressButton(page, 'State you live in');
   await getField(page, 'Search by name or code').fill('Massachusetts');
-  await page.getByRole('radio', { name: 'Massachusetts' }).click();
+  await pressRadio(page, 'Massachusetts');
   await pressButton(page, /^Save/);
 
   await openTab(page, 'Income');
@@ -104,7 +98,7 @@ test('keeping the subsidy lowers the health cost, reaches another phone and can 
   const user = await seedPlan(EARLY_RETIREES);
   const page = await openIncomeTab(openPhone, user);
   const healthCost = getStrategyFigure(page, 'Roth ladder', /^Health cost/);
-  const readHealthCost = async () => parseDollars(await healthCost.getAttribute('aria-label'));
+  const readHealthCost = async () => parseDigits(await healthCost.getAttribute('aria-label'));
   const unsubsidizedCost = await readHealthCost();
   await expect(page.getByRole('button', { name: /^At stake with Roth ladder, \$/ })).toBeVisible();
 
@@ -120,12 +114,12 @@ test('choosing a strategy on the partner’s scenario saves a copy', async ({ op
   const { spouse } = await seedCouple(DANA, LUIS);
   const page = await openIncomeTab(openPhone, spouse);
 
-  await page.getByRole('radio', { name: 'Roth ladder' }).click();
+  await pressRadio(page, 'Roth ladder');
 
   await expect(getVisibleText(page, 'so we saved your own copy')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Roth ladder' })).toBeChecked();
   await pressButton(page, 'Scenario: Both at 62 (my copy)');
-  await page.getByRole('radio', { name: /^Both at 62(?! \(my)/ }).click();
+  await pressRadio(page, /^Both at 62(?! \(my)/);
   await expect(page.getByRole('radio', { name: 'Conventional' })).toBeChecked();
 });
 

@@ -1,15 +1,8 @@
-import { runAsUser, seedCouple, seedPlan } from '../../dev/seed';
+import { callAsUser, seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import {
-  confirmDialog,
-  enterAccount,
-  fillFields,
-  getDialog,
-  getRow,
-  openAccounts,
-  pressRadio,
-} from '../support/accounts';
+import { enterAccount, openAccounts } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getRow, getDialog, confirmDialog, pressRadio, fillFields } from '../support/controls';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
 
 const LONG_NAME = 'Metropolitan Transit Deferred Comp Plan';
@@ -103,7 +96,7 @@ test('after sharing ends', async ({ openPhone }) => {
   const { owner, inviteId } = await seedCouple({ ...DANA, accounts }, LUIS);
   const page = await openAccounts(openPhone, owner);
   await pressButton(page, 'Hospital 401(k)');
-  await runAsUser(owner, ({ callFunction }) => callFunction('revokeInvite', { inviteId }));
+  await callAsUser(owner, 'revokeInvite', { inviteId });
   await expect(getVisibleText(page, 'This account is no longer here')).toBeVisible();
   await captureScreen(page, 'accounts-missing');
   await pressButton(page, 'Done');

@@ -1,7 +1,8 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
-import { fillFields, getRow, openAccounts } from '../support/accounts';
+import { openAccounts } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getRow, fillFields } from '../support/controls';
 import { expect, pressButton, test } from '../support/phone';
 
 const DANA_CASH_FLOWS = [

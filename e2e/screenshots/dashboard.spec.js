@@ -2,12 +2,14 @@ import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { dragSlider, holdSlider } from '../support/ageSlider';
 import { captureScreen } from '../support/captureScreen';
+import { pressRadio } from '../support/controls';
+import { getCurve } from '../support/dashboard';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen III';
 
 function waitForCurve(page) {
-  return expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  return expect(getCurve(page)).toBeVisible();
 }
 
 test('a couple', async ({ openPhone }) => {
@@ -15,7 +17,7 @@ test('a couple', async ({ openPhone }) => {
   const page = await openPhone({ user: owner });
   await pressButton(page, /^Scenario:/);
   await captureScreen(page, 'dashboard-picker');
-  await page.getByRole('radio', { name: /Head start/ }).click();
+  await pressRadio(page, /Head start/);
   await captureScreen(page, 'dashboard', { fullHeight: 2000 });
   await pressButton(page, 'Some partner details are assumed');
   await captureScreen(page, 'dashboard-notices');

@@ -2,7 +2,7 @@ import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { dragSlider } from '../support/ageSlider';
 import { captureScreen } from '../support/captureScreen';
-import { fillFields } from '../support/onboarding';
+import { fillFields } from '../support/controls';
 import { openTab, pressButton, test } from '../support/phone';
 import {
   chooseAction,

@@ -1,15 +1,13 @@
 import { seedCouple, seedInvite, seedPlan, seedUser } from '../../dev/seed';
 import { expireInvite } from '../../dev/seed/expireInvite';
 import { DANA, LUIS } from '../../dev/seed/samples';
-import { confirmDialog } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { fillFields } from '../support/onboarding';
+import { stallCallable } from '../support/connection';
+import { expectText, confirmDialog, fillFields } from '../support/controls';
 import {
   DANA_WITH_PLACEHOLDER,
-  expectText,
   LUIS_SOLO,
   openPartnerScreen,
-  stallCallable,
   submitCode,
 } from '../support/partner';
 import { pressButton, test } from '../support/phone';

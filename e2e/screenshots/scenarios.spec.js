@@ -1,7 +1,7 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
-import { fillFields } from '../support/onboarding';
+import { fillFields } from '../support/controls';
 import { expect, pressButton, test } from '../support/phone';
 import { chooseAction, getScenarioCard, openMenu, openScenarios } from '../support/scenarios';
 

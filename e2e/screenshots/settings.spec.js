@@ -1,7 +1,7 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
-import { fillFields } from '../support/onboarding';
+import { pressRadio, fillFields } from '../support/controls';
 import { openTab, pressButton, test } from '../support/phone';
 
 async function captureEditor(page, rowName, name, fullHeight) {
@@ -14,7 +14,7 @@ test('settings of a couple', async ({ openPhone }) => {
   const { owner, spouse } = await seedCouple(DANA, LUIS);
   const page = await openPhone({ user: owner });
   await pressButton(page, /^Scenario:/);
-  await page.getByRole('radio', { name: /Head start/ }).click();
+  await pressRadio(page, /Head start/);
   await openTab(page, 'More');
   await captureScreen(page, 'settings-more', { fullHeight: 1200 });
   await captureEditor(page, /^Assumptions/, 'settings-assumptions', 1500);

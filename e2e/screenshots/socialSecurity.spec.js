@@ -1,13 +1,8 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
-import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { changePerson, DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
-import {
-  changePerson,
-  CLAIMED_PARTNER_SAMPLE,
-  getMatrixCells,
-  openSocialSecurity,
-} from '../support/toolScreens';
+import { CLAIMED_PARTNER_SAMPLE, getMatrixCells, openSocialSecurity } from '../support/toolScreens';
 
 async function captureSheet(page, buttonName, name, closeName = 'Done') {
   await pressButton(page, buttonName);

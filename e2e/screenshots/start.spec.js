@@ -1,6 +1,7 @@
 import { seedUser } from '../../dev/seed';
 import { captureScreen } from '../support/captureScreen';
-import { acceptDisclaimer, fillAboutYou, fillFields, toggleSwitch } from '../support/onboarding';
+import { fillFields, toggleSwitch } from '../support/controls';
+import { acceptDisclaimer, fillAboutYou } from '../support/onboarding';
 import { expect, getField, getVisibleText, openLink, pressButton, test } from '../support/phone';
 
 const FAULT_TIMEOUT_MS = 60000;

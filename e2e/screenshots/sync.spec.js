@@ -3,6 +3,7 @@ import { seedPlan } from '../../dev/seed';
 import { DANA, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
 import { corruptStoredPlan, failCallable } from '../support/connection';
+import { getCurve } from '../support/dashboard';
 import { expect, getVisibleText, openTab, pressButton, signIn, test } from '../support/phone';
 
 test('loading and load error', async ({ openPhone }) => {
@@ -18,7 +19,7 @@ test('loading and load error', async ({ openPhone }) => {
 test('offline and rebuilt data', async ({ openPhone }) => {
   const user = await seedPlan(PRIYA);
   const page = await openPhone({ user });
-  await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(page)).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'sync-offline');
   await page.context().setOffline(false);

@@ -1,11 +1,12 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
-import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { changePerson, DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
-import { getField, pressButton, test } from '../support/phone';
-import { changePerson, openTools } from '../support/toolScreens';
+import { fillFields } from '../support/controls';
+import { pressButton, test } from '../support/phone';
+import { openTools } from '../support/toolScreens';
 
 async function captureValues(page, name, values, options) {
-  for (const [label, text] of Object.entries(values)) await getField(page, label).fill(text);
+  await fillFields(page, values);
   await captureScreen(page, `tools-${name}`, options);
 }
 

@@ -1,6 +1,7 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
+import { pressRadio } from '../support/controls';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
 import {
   EARLY_RETIREES,
@@ -39,7 +40,7 @@ test('withdrawals of a couple', async ({ openPhone }) => {
 
 test('the subsidy option and the explanations of cells', async ({ openPhone }) => {
   const page = await openIncomeTab(openPhone, await seedPlan(EARLY_RETIREES));
-  await page.getByRole('radio', { name: 'Roth ladder' }).click();
+  await pressRadio(page, 'Roth ladder');
   await page.getByRole('switch', { name: 'Keep the subsidy' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'withdrawals-subsidy', { fullHeight: 1800 });
   await captureSheet(page, /^At stake with Roth ladder/, 'subsidy');
@@ -83,7 +84,7 @@ test('the longest name and the largest amounts, offline', async ({ openPhone }) 
   await expect(getVisibleText(page, 'Three ways to draw')).toBeVisible();
   await captureScreen(page, 'withdrawals-limits');
   await page.context().setOffline(true);
-  await page.getByRole('radio', { name: 'Bracket fill' }).click();
+  await pressRadio(page, 'Bracket fill');
   await expect(getVisibleText(page, 'Waiting', { exact: true })).toBeVisible();
   await captureScreen(page, 'withdrawals-offline');
   await openAnnualTable(page);

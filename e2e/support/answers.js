@@ -8,8 +8,3 @@ export async function readAnswer(page, label) {
   const name = await getAnswer(page, label).getAttribute('aria-label');
   return name.slice(label.length + 2);
 }
-
-/** Locates the Dashboard's signal while it reads `signalText`. */
-export function getSignal(page, signalText) {
-  return page.getByRole('button', { name: new RegExp(`^(${signalText})\\.`) });
-}

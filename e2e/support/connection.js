@@ -32,3 +32,12 @@ export async function corruptStoredPlan(page, uid) {
     localStorage[storageKey] = localStorage[storageKey].slice(0, 40);
   }, key);
 }
+
+/** Leaves requests to the callable `name` unanswered. Returns a function that lets later ones pass. */
+export async function stallCallable(page, name) {
+  let isStalled = true;
+  await page.route(`**/${name}`, (route) => isStalled || route.continue());
+  return () => {
+    isStalled = false;
+  };
+}

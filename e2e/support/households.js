@@ -1,8 +1,17 @@
 // Steps that enter a whole household through the screens. `fields` map a label to the text to type.
 import { seedUser } from '../../dev/seed';
-import { confirmDialog, enterAccount, getRow, pressRadio, selectOption } from './accounts';
-import { acceptDisclaimer, fillAboutYou, fillFields, toggleSwitch } from './onboarding';
-import { expectText, openPartnerScreen } from './partner';
+import { enterAccount } from './accounts';
+import {
+  expectText,
+  getRow,
+  confirmDialog,
+  pressRadio,
+  selectOption,
+  fillFields,
+  toggleSwitch,
+} from './controls';
+import { acceptDisclaimer, fillAboutYou } from './onboarding';
+import { openPartnerScreen } from './partner';
 import { expect, openTab, pressButton, readSharedItems } from './phone';
 import { getCell, openAnnualTable } from './withdrawals';
 

@@ -1,14 +1,5 @@
+import { fillFields } from './controls';
 import { getField, pressButton } from './phone';
-
-export async function fillFields(page, textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await getField(page, label).fill(text);
-  }
-}
-
-export function toggleSwitch(page, name) {
-  return page.getByRole('switch', { name }).click();
-}
 
 export async function acceptDisclaimer(page) {
   await page.getByRole('checkbox').click();

@@ -1,10 +1,8 @@
-import { runAsUser } from '../../dev/seed';
 import { DANA, LUIS } from '../../dev/seed/samples';
-import { fillFields } from './onboarding';
-import { expect, getField, getVisibleText, openTab, pressButton } from './phone';
+import { expectText, fillFields } from './controls';
+import { acceptDisclaimer } from './onboarding';
+import { getField, openTab, pressButton } from './phone';
 
-// The Firestore emulator's locks can delay a join or a separation behind those of other tests.
-const CALL_TIMEOUT_MS = 45000;
 const PENSION = { type: 'pension', annualAmount: 18000, startYear: 2037, holder: 'partner' };
 
 /** Dana's plan before Luis joins, with two records that she entered in his name. */
@@ -27,14 +25,6 @@ export const LUIS_SOLO = {
   cashFlows: [{ name: 'Her pension', ...PENSION }],
 };
 
-export function callAsUser(user, name, input) {
-  return runAsUser(user, ({ callFunction }) => callFunction(name, input));
-}
-
-export function expectText(page, text) {
-  return expect(getVisibleText(page, text).first()).toBeVisible({ timeout: CALL_TIMEOUT_MS });
-}
-
 export async function openPartnerScreen(page) {
   await openTab(page, 'More');
   await pressButton(page, /^Partner/);
@@ -49,20 +39,10 @@ export async function submitCode(page, text) {
 export async function fillJoinSteps(page) {
   await expectText(page, 'Join Dana’s plan');
   await pressButton(page, 'Continue');
-  await page.getByRole('checkbox').click();
-  await pressButton(page, 'Continue');
+  await acceptDisclaimer(page);
   await fillFields(page, {
     'First name': 'Luis',
     'Birth date': '1/8/1975',
     'Yearly salary': '96k',
   });
-}
-
-/** Leaves requests to the callable `name` unanswered. Returns a function that lets later ones pass. */
-export async function stallCallable(page, name) {
-  let isStalled = true;
-  await page.route(`**/${name}`, (route) => isStalled || route.continue());
-  return () => {
-    isStalled = false;
-  };
 }

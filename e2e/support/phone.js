@@ -10,7 +10,7 @@ export async function signIn(page, { email, password }) {
 }
 
 /** Opens one phone as a browser context. It starts at `path`, signed in as `user` if given. */
-export async function createPhone(browser, { user, path = '/', onError, ...contextOptions } = {}) {
+async function createPhone(browser, { user, path = '/', onError, ...contextOptions } = {}) {
   const context = await browser.newContext({
     permissions: ['clipboard-read', 'clipboard-write'],
     ...contextOptions,

@@ -1,4 +1,4 @@
-import { fillFields } from './onboarding';
+import { fillFields } from './controls';
 import { expect, getVisibleText, openTab, pressButton } from './phone';
 
 export async function openScenarios(openPhone, user) {

@@ -1,9 +1,10 @@
-import { DANA, LUIS } from '../../dev/seed/samples';
+import { changePerson, DANA, LUIS } from '../../dev/seed/samples';
+import { pressRadio } from './controls';
 import { expect, openTab, pressButton } from './phone';
 
 export async function openSocialSecurity(page) {
   await openTab(page, 'Income');
-  await page.getByRole('radio', { name: 'Social Security' }).click();
+  await pressRadio(page, 'Social Security');
 }
 
 /** Opens the More tab's row whose name starts with `title`. */
@@ -15,11 +16,6 @@ export async function openFromMore(page, title) {
 
 export function getMatrixCells(page, name) {
   return page.getByRole('radiogroup', { name: 'Lifetime benefits' }).getByRole('radio', { name });
-}
-
-/** Returns `sample` with `fields` applied to its person. */
-export function changePerson(sample, fields) {
-  return { ...sample, person: { ...sample.person, ...fields } };
 }
 
 export async function openTools(openPhone, user) {

@@ -1,3 +1,4 @@
+import { toggleSwitch } from './controls';
 import { expect, openTab, pressButton, readSharedItems } from './phone';
 
 export async function openUserData(page) {
@@ -11,7 +12,7 @@ export async function openExport(page) {
 }
 
 export function togglePrivateAccounts(page) {
-  return page.getByRole('switch', { name: 'Include my private accounts' }).click();
+  return toggleSwitch(page, 'Include my private accounts');
 }
 
 /** Presses the button `name` and returns the `{ fileName, content }` that it shares. */

@@ -26,10 +26,6 @@ export const EARLY_RETIREES = {
   cashFlows: [{ name: 'School pension', type: 'pension', annualAmount: 12000, startYear: 2027 }],
 };
 
-export function moveToState(sample, stateCode) {
-  return { ...sample, household: { ...sample.household, stateCode } };
-}
-
 export async function openIncomeTab(openPhone, user) {
   const page = await openPhone({ user });
   await openTab(page, 'Income');

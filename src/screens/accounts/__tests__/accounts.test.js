@@ -21,8 +21,9 @@ async function openAccounts(user) {
 describe('a couple', () => {
   let owner;
 
-  beforeAll(async () => {
-    ({ owner } = await seedCouple(DANA, LUIS));
+  // These tests change nothing, so they share a seed. Unlike beforeAll, beforeEach is retried.
+  beforeEach(async () => {
+    owner ??= (await seedCouple(DANA, LUIS)).owner;
   });
 
   test('the household total includes the partner’s redacted accounts', async () => {

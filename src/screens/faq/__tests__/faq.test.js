@@ -6,14 +6,8 @@ import { seedPlan } from '../../../../dev/seed';
 import { PRIYA } from '../../../../dev/seed/samples';
 
 describe('FAQ', () => {
-  let user;
-
-  beforeAll(async () => {
-    user = await seedPlan(PRIYA);
-  });
-
   beforeEach(async () => {
-    await renderApp({ user });
+    await renderApp({ user: await seedPlan({ ...PRIYA, accounts: [] }) });
     await pressControl('tab', 'More');
     await pressButton(/FAQ/);
   });

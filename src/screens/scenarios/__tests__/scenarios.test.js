@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
-import { fillFields, pressButton, pressControl } from '../../../../dev/jest/userActions';
+import {
+  expectText,
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../../../dev/jest/userActions';
 import { seedCouple, seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
@@ -10,14 +15,10 @@ async function renderScenarios(user) {
   await pressControl('tab', 'Scenarios');
 }
 
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
-
 describe('for a couple', () => {
   let owner;
 
-  // These tests change nothing, so they share one couple.
+  // These tests change nothing, so they share a seed. Unlike beforeAll, beforeEach is retried.
   beforeEach(async () => {
     owner ??= (await seedCouple(DANA, LUIS)).owner;
     await renderScenarios(owner);

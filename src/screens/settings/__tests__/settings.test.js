@@ -3,7 +3,7 @@ import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
 import { fillFields, pressButton, pressControl } from '../../../../dev/jest/userActions';
-import { runAsUser, seedCouple, seedPlan } from '../../../../dev/seed';
+import { callAsUser, seedCouple, seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
 async function openMore(user, scenarioName) {
@@ -149,11 +149,7 @@ describe('Profile', () => {
     const user = await seedPlan({ ...PRIYA, partner: LUIS.person });
     await openMore(user);
     await pressButton(/^Luis/);
-    await act(() =>
-      runAsUser(user, ({ callFunction }) =>
-        callFunction('removePartner', { personId: user.holderIds.partner }),
-      ),
-    );
+    await act(() => callAsUser(user, 'removePartner', { personId: user.holderIds.partner }));
     expect(await screen.findByText('This person is no longer in your plan')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/jest/renderApp';
 import { expectText, pressButton, pressControl } from '../../../../dev/jest/userActions';
-import { runAsUser, seedCouple, seedPlan } from '../../../../dev/seed';
+import { callAsUser, seedCouple, seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
 async function renderPanel(user) {
@@ -88,7 +88,7 @@ describe('Social Security', () => {
     await renderPanel(owner);
     await expectText('Luis claims at 67');
 
-    await runAsUser(spouse, ({ callFunction }) => callFunction('revokeInvite', { inviteId }));
+    await callAsUser(spouse, 'revokeInvite', { inviteId });
 
     await expectText('Your claiming age');
     expect(screen.queryByText('Survivor benefit')).toBeNull();

@@ -16,11 +16,7 @@ const RETIREE = {
   accounts: [{ name: 'IRA', type: 'tradIra', balance: 400000 }],
 };
 
-let coupleOwner;
-
-beforeAll(async () => {
-  coupleOwner = await seedPlan({ ...DANA, partner: LUIS.person });
-});
+const seedCoupleOwner = () => seedPlan({ ...DANA, partner: LUIS.person });
 
 async function renderTools(user, calculatorName) {
   await renderApp({ user });
@@ -42,7 +38,13 @@ describe('catch-up alerts', () => {
 });
 
 describe('SEPP', () => {
-  beforeEach(() => renderTools(coupleOwner, /Early withdrawals/));
+  let user;
+
+  // These tests change nothing, so they share a seed. Unlike beforeAll, beforeEach is retried.
+  beforeEach(async () => {
+    user ??= await seedCoupleOwner();
+    await renderTools(user, /Early withdrawals/);
+  });
 
   it('starts from the largest pre-tax account and explains a method', async () => {
     // $612,400 over a life expectancy of 32.5 years.
@@ -81,7 +83,7 @@ describe('SEPP', () => {
 
 describe('health gap', () => {
   it('shows each year’s subsidy and the distance to the cliff', async () => {
-    await renderTools(coupleOwner, /Health coverage gap/);
+    await renderTools(await seedCoupleOwner(), /Health coverage gap/);
 
     await fillFields({ 'Household income a year': '80k', 'Monthly premium per person': '1000' });
 
@@ -141,7 +143,7 @@ describe('QCD', () => {
   });
 
   it('shows no savings without an IRA, and the date of 70½', async () => {
-    await renderTools(coupleOwner, /Giving from an IRA/);
+    await renderTools(await seedCoupleOwner(), /Giving from an IRA/);
 
     await expectText('A QCD has to come from an IRA');
     await expectText(/^Dana can give this way from July 4, 2043/);

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSnackbar } from '../components/common';
-import { useHaptics } from '../components/theme/haptics';
-import { describeRefusal } from '../utils/describeRefusal';
+import { useFeedback } from './useFeedback';
 
 /**
  * Returns `finishEditing(outcome, message)` for the outcome of a thunk. A refusal is shown and
@@ -10,17 +8,11 @@ import { describeRefusal } from '../utils/describeRefusal';
  */
 export function useFinishEditing(form) {
   const navigation = useNavigation();
-  const haptics = useHaptics();
-  const { showSnackbar } = useSnackbar();
+  const { reportOutcome } = useFeedback();
 
-  return function finishEditing({ refusal }, message) {
-    if (refusal) {
-      haptics.playWarning();
-      showSnackbar(describeRefusal(refusal));
-      return;
-    }
-    haptics.playSuccess();
-    showSnackbar(message);
+  return function finishEditing(outcome, message) {
+    reportOutcome(outcome, message);
+    if (outcome.refusal) return;
     form.markSaved();
     navigation.goBack();
   };

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { useSnackbar } from '../components/common';
 import { useAppForm } from '../components/forms';
-import { useHaptics } from '../components/theme/haptics';
-import { describeRefusal } from '../utils/describeRefusal';
+import { useFinishEditing } from './useFinishEditing';
 
 /**
  * Returns the `form` of a record whose stored form values are `values`. Fields that the user has
@@ -14,29 +12,18 @@ import { describeRefusal } from '../utils/describeRefusal';
 export function useRecordEditor({ values, createSchema }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const haptics = useHaptics();
-  const { showSnackbar } = useSnackbar();
   const form = useAppForm({
     createSchema,
     values,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
+  const finishEditing = useFinishEditing(form);
   // keepDirtyValues depends on `dirtyFields`, which the form tracks only once it has been read.
   const editedFields = Object.keys(form.formState.dirtyFields);
 
   function commitAndClose(thunk, message) {
     // A second press during the closing transition would create the record twice.
-    if (!navigation.isFocused()) return;
-    const { refusal } = dispatch(thunk);
-    if (refusal) {
-      haptics.playWarning();
-      showSnackbar(describeRefusal(refusal));
-      return;
-    }
-    form.markSaved();
-    navigation.goBack();
-    haptics.playSuccess();
-    showSnackbar(message);
+    if (navigation.isFocused()) finishEditing(dispatch(thunk), message);
   }
 
   return { form, editedFields, commitAndClose };

@@ -1,23 +1,11 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 
 import { getKeyFigures } from '../engine';
-import {
-  selectScenarioPlan,
-  selectScenarioProjection,
-  selectSharedScenarioPlan,
-  selectSharedScenarioProjection,
-} from '../store';
+import { useScenarioProjection } from './useScenarioProjection';
 
-/**
- * Returns `{ plan, projection, figures }` of a saved scenario, or null if it does not exist.
- * `isShared` limits the plan to what both partners may see.
- */
-export function useScenarioResult(scenarioId, { isShared = false } = {}) {
-  const selectPlan = isShared ? selectSharedScenarioPlan : selectScenarioPlan;
-  const selectProjection = isShared ? selectSharedScenarioProjection : selectScenarioProjection;
-  const plan = useSelector((state) => selectPlan(state, scenarioId));
-  const projection = useSelector((state) => selectProjection(state, scenarioId));
+/** Returns the result of `useScenarioProjection` with its key `figures`, or null without a plan. */
+export function useScenarioResult(scenarioId, options) {
+  const { plan, projection } = useScenarioProjection(scenarioId, options);
 
   return useMemo(
     () => plan && { plan, projection, figures: getKeyFigures(plan, projection) },

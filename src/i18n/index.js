@@ -12,7 +12,6 @@ import decisions from './en/decisions.json';
 import explanations from './en/explanations.json';
 import faq from './en/faq.json';
 import forms from './en/forms.json';
-import navigation from './en/navigation.json';
 import onboarding from './en/onboarding.json';
 import partner from './en/partner.json';
 import scenarios from './en/scenarios.json';
@@ -45,7 +44,6 @@ i18n.use(initReactI18next).init({
       explanations,
       faq,
       forms,
-      navigation,
       onboarding,
       partner,
       scenarios,

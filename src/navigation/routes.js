@@ -9,7 +9,6 @@ import { onboardingRoutes } from '../screens/onboarding/routes';
 import { partnerRoutes } from '../screens/partner/routes';
 import { scenarioRoutes } from '../screens/scenarios/routes';
 import { settingsRoutes } from '../screens/settings/routes';
-import { socialSecurityRoutes } from '../screens/socialSecurity/routes';
 import { toolRoutes } from '../screens/tools/routes';
 import { userDataRoutes } from '../screens/userData/routes';
 import { withdrawalRoutes } from '../screens/withdrawals/routes';
@@ -21,7 +20,6 @@ const ROUTES = [
   ...cashFlowRoutes,
   ...scenarioRoutes,
   ...withdrawalRoutes,
-  ...socialSecurityRoutes,
   ...toolRoutes,
   ...decisionRoutes,
   ...settingsRoutes,

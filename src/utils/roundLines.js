@@ -1,5 +1,5 @@
 /** Rounds half away from zero, as `formatCurrency` does. */
-export function roundToDollars(amount) {
+function roundToDollars(amount) {
   return Math.sign(amount) * Math.round(Math.abs(amount));
 }
 

@@ -14,11 +14,11 @@ import {
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 import { useCountLimit } from '../../hooks/useCountLimit';
+import { usePreviewedPartner } from '../../hooks/usePreviewedPartner';
 import { useViewer } from '../../hooks/useViewer';
 import {
   selectCashFlows,
   selectCurrentPerson,
-  selectIsPartnerPreview,
   selectOwnAccounts,
   selectPlanInputs,
   setPartnerPreview,
@@ -93,14 +93,14 @@ export function AccountListScreen({ navigation }) {
   const person = useSelector(selectCurrentPerson);
   const plan = useSelector(selectPlanInputs);
   const ownCount = useSelector(selectOwnAccounts).length;
-  const isPreview = useSelector(selectIsPartnerPreview);
+  const previewedPartner = usePreviewedPartner();
   const addAccount = useCountLimit('accounts', ownCount, () =>
     navigation.navigate('AccountEditor'),
   );
   const hasAccounts = ownCount > 0;
 
   if (!plan || !person) return null;
-  if (isPreview && partner) return <AccountsPreview person={person} />;
+  if (previewedPartner) return <AccountsPreview person={person} />;
 
   return (
     <Screen

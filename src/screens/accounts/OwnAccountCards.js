@@ -5,11 +5,11 @@ import { useSelector } from 'react-redux';
 
 import { Notice, PendingBadge, VisibilityBadge } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
+import { useIsPending } from '../../hooks/useIsPending';
 import {
   selectCurrentPerson,
   selectOwnAccounts,
   selectPartnerPerson,
-  selectPendingRecordIds,
   selectPeople,
   selectRecordsToReview,
 } from '../../store';
@@ -21,7 +21,7 @@ import { groupOwnAccounts, sumBalances } from './accountGroups';
 const OwnAccountRow = memo(function OwnAccountRow({ account, tone }) {
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
-  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(account.id));
+  const isPending = useIsPending(account.id);
 
   return (
     <RecordRow

@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  Card,
-  Icon,
-  InsetPanel,
-  Notice,
-  PersonAvatar,
-  useSnackbar,
-} from '../../components/common';
+import { AppText, Card, Icon, InsetPanel, Notice, PersonAvatar } from '../../components/common';
 import { useField } from '../../components/forms';
 import { useHaptics } from '../../components/theme/haptics';
 import { radii, spacing } from '../../constants/theme';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useViewer } from '../../hooks/useViewer';
-import { describeRefusal } from '../../utils/describeRefusal';
 import { SharedAccountRows } from '../shared/PartnerView';
 import { RevealedBalanceNotice } from './OtherAssetsChange';
 import { VisibilitySelector } from './VisibilitySelector';
@@ -48,7 +40,7 @@ export function VisibilityCard({ level, savedLevel, preview, owner }) {
   const haptics = useHaptics();
   const { names, isSharing, notJoinedNote } = useViewer();
   const { onChange } = useField('visibility');
-  const { showSnackbar } = useSnackbar();
+  const { reportRefusal } = useFeedback();
   const { sharedAccounts, otherAssets } = preview;
   const isSumShown = sharedAccounts.otherAssetsBalance !== null;
   const title = t('visibility.title', names);
@@ -56,11 +48,6 @@ export function VisibilityCard({ level, savedLevel, preview, owner }) {
   function selectLevel(selectedLevel) {
     haptics.playSelection();
     onChange(selectedLevel);
-  }
-
-  function refuseLevel() {
-    haptics.playWarning();
-    showSnackbar(describeRefusal({ reason: 'visibilityLowered' }));
   }
 
   return (
@@ -71,7 +58,7 @@ export function VisibilityCard({ level, savedLevel, preview, owner }) {
         savedValue={savedLevel}
         isSharing={isSharing}
         onChange={selectLevel}
-        onRefuse={refuseLevel}
+        onRefuse={() => reportRefusal({ reason: 'visibilityLowered' })}
       />
       <AccountPreview sharedAccounts={sharedAccounts} owner={owner} />
       {isSumShown && otherAssets.revealedAccount && (

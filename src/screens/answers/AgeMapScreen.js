@@ -3,13 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { EmptyState, Notice, Screen, Skeleton } from '../../components/common';
 import { listAdjustablePeople, RETIRE_AGE_RANGE } from '../../engine';
-import {
-  selectActiveScenario,
-  selectIsPartnerPreview,
-  selectPartnerPerson,
-  selectScenarioPlan,
-  selectSharedScenarioPlan,
-} from '../../store';
+import { usePreviewedPartner } from '../../hooks/usePreviewedPartner';
+import { selectActiveScenario, selectScenarioPlan, selectSharedScenarioPlan } from '../../store';
 import { PlanNotices } from '../shared/PlanNotices';
 import { AgeMapCards } from './AgeMapCards';
 
@@ -59,9 +54,7 @@ function AgeMapBody({ plan, previewedPartner, navigation }) {
 
 export function AgeMapScreen({ navigation }) {
   const { t } = useTranslation('answers');
-  const previewedPartner = useSelector(
-    (state) => selectIsPartnerPreview(state) && selectPartnerPerson(state),
-  );
+  const previewedPartner = usePreviewedPartner();
   const selectPlan = previewedPartner ? selectSharedScenarioPlan : selectScenarioPlan;
   const plan = useSelector((state) => selectPlan(state, selectActiveScenario(state)?.id));
   const workerCount = plan?.accounts.length > 0 ? listAdjustablePeople(plan).length : 0;

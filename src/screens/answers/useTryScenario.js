@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 
-import { useSnackbar } from '../../components/common';
-import { useHaptics } from '../../components/theme/haptics';
+import { useFeedback } from '../../hooks/useFeedback';
 import {
   deleteScenario,
   duplicateScenario,
@@ -12,7 +11,6 @@ import {
   setActiveScenario,
   setDraftRetireAges,
 } from '../../store';
-import { describeRefusal } from '../../utils/describeRefusal';
 import { isSameScenario } from './scenarioMatch';
 
 /**
@@ -23,8 +21,7 @@ export function useTryScenario(plan) {
   const { t } = useTranslation('answers');
   const store = useStore();
   const dispatch = useDispatch();
-  const haptics = useHaptics();
-  const { showSnackbar } = useSnackbar();
+  const { reportSuccess, reportRefusal } = useFeedback();
 
   return function tryItem({ trial: { patch }, trialLabel }) {
     const { id: sourceId, retireAges } = plan.scenario;
@@ -36,8 +33,7 @@ export function useTryScenario(plan) {
       existing ??
       dispatch(duplicateScenario({ id: sourceId, name: trialLabel, retireAges, ...patch }));
     if (refusal) {
-      haptics.playWarning();
-      showSnackbar(describeRefusal(refusal));
+      reportRefusal(refusal);
       return;
     }
 
@@ -49,8 +45,7 @@ export function useTryScenario(plan) {
 
     const context = !existing && selectIsSharing(store.getState()) ? 'shared' : undefined;
     dispatch(setActiveScenario(id));
-    haptics.playSuccess();
-    showSnackbar(t('try.done', { name: existing?.name ?? trialLabel, context }), {
+    reportSuccess(t('try.done', { name: existing?.name ?? trialLabel, context }), {
       label: t('try.undo'),
       onPress: undoTry,
     });

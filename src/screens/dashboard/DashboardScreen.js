@@ -1,11 +1,10 @@
 import { useSelector } from 'react-redux';
 
+import { usePreviewedPartner } from '../../hooks/usePreviewedPartner';
 import {
   selectActivePlan,
   selectActiveProjection,
   selectCurrentPerson,
-  selectIsPartnerPreview,
-  selectPartnerPerson,
   selectPlanInputs,
   selectSharedActivePlan,
   selectSharedActiveProjection,
@@ -15,13 +14,10 @@ import { EmptyDashboard } from './EmptyDashboard';
 import { EmptyPartnerPreview } from './PartnerPreview';
 import { PlanDashboard } from './PlanDashboard';
 
-const selectIsPreviewShown = (state) =>
-  selectIsPartnerPreview(state) && Boolean(selectPartnerPerson(state));
-
 export function DashboardScreen() {
   const person = useSelector(selectCurrentPerson);
   const inputs = useSelector(selectPlanInputs);
-  const isPreview = useSelector(selectIsPreviewShown);
+  const isPreview = Boolean(usePreviewedPartner());
   const plan = useSelector(isPreview ? selectSharedActivePlan : selectActivePlan);
   const projection = useSelector(isPreview ? selectSharedActiveProjection : selectActiveProjection);
 

@@ -3,14 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Card, Screen } from '../../components/common';
-import {
-  selectBaselineScenario,
-  selectPartnerPerson,
-  selectScenarioPlan,
-  selectScenarioProjection,
-  selectSharedScenarioPlan,
-  selectSharedScenarioProjection,
-} from '../../store';
+import { useScenarioProjection } from '../../hooks/useScenarioProjection';
+import { selectBaselineScenario, selectPartnerPerson } from '../../store';
 import { AnswerCards } from '../answers/AnswerCards';
 import { useExplanation } from '../explanations/useExplanation';
 import { PartnerView } from '../shared/PartnerView';
@@ -27,22 +21,13 @@ import { RetirementAgesCard } from './RetirementAgesCard';
 import { SetupChecklist } from './SetupChecklist';
 import { TaxYearNote } from './TaxYearNote';
 
-function useBaseline(isPreview) {
-  const { id } = useSelector(selectBaselineScenario);
-  const selectPlan = isPreview ? selectSharedScenarioPlan : selectScenarioPlan;
-  const selectProjection = isPreview ? selectSharedScenarioProjection : selectScenarioProjection;
-  return {
-    plan: useSelector((state) => selectPlan(state, id)),
-    projection: useSelector((state) => selectProjection(state, id)),
-  };
-}
-
 /** The Dashboard of a plan with accounts. With `isPreview`, `plan` holds what both partners see. */
 export function PlanDashboard({ plan, projection, isPreview }) {
   const { t } = useTranslation('dashboard');
   const partner = useSelector(selectPartnerPerson);
   const [areNoticesOpen, setAreNoticesOpen] = useState(false);
-  const baseline = useBaseline(isPreview);
+  const baselineId = useSelector(selectBaselineScenario).id;
+  const baseline = useScenarioProjection(baselineId, { isShared: isPreview });
   const { openExplanation, explanationSheet } = useExplanation(plan, projection, { baseline });
 
   return (

@@ -4,7 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { AppText, PendingBadge, StatusBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
-import { selectPendingRecordIds, selectPeople } from '../../store';
+import { useIsPending } from '../../hooks/useIsPending';
+import { selectPeople } from '../../store';
 import { findAuthor, getShortName } from '../../utils/describeScenario';
 import { formatDate } from '../../utils/format';
 
@@ -18,7 +19,7 @@ export function useDecisionAuthor({ loggedBy, scenarioSnapshot }) {
 export function DecisionByline({ decision }) {
   const { t } = useTranslation('decisions');
   const author = useDecisionAuthor(decision);
-  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(decision.id));
+  const isPending = useIsPending(decision.id);
 
   return (
     <View style={styles.byline}>

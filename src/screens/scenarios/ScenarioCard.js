@@ -13,8 +13,9 @@ import {
   StatusBadge,
 } from '../../components/common';
 import { spacing } from '../../constants/theme';
+import { useIsPending } from '../../hooks/useIsPending';
 import { useScenarioResult } from '../../hooks/useScenarioResult';
-import { selectIsSharing, selectPendingRecordIds } from '../../store';
+import { selectIsSharing } from '../../store';
 import { findAuthor, getShortName } from '../../utils/describeScenario';
 import { ScenarioSummary } from './ScenarioSummary';
 
@@ -24,7 +25,7 @@ export const ScenarioCard = memo(function ScenarioCard({ scenario, isActive, onO
   const navigation = useNavigation();
   const result = useScenarioResult(scenario.id);
   const isSharing = useSelector(selectIsSharing);
-  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(scenario.id));
+  const isPending = useIsPending(scenario.id);
   if (!result) return null;
   const author = isSharing && findAuthor(result.plan.people, scenario.createdBy);
 

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useSnackbar } from '../../components/common';
-import { useHaptics } from '../../components/theme/haptics';
 import { useCountLimit } from '../../hooks/useCountLimit';
+import { useFeedback } from '../../hooks/useFeedback';
 import {
   deleteScenario,
   duplicateScenario,
@@ -13,7 +12,6 @@ import {
   setBaselineScenario,
   updateScenario,
 } from '../../store';
-import { describeRefusal } from '../../utils/describeRefusal';
 import { getScenarioCopyName } from '../../utils/scenarioCopyName';
 
 /** Returns a handler that opens the editor for a new scenario, or reports the count limit. */
@@ -27,19 +25,12 @@ export function useAddScenario() {
 export function useScenarioActions(scenario) {
   const { t } = useTranslation('scenarios');
   const dispatch = useDispatch();
-  const haptics = useHaptics();
-  const { showSnackbar } = useSnackbar();
+  const { reportOutcome } = useFeedback();
   const { id } = scenario;
 
   function runAction(action, messageKey, name = scenario.name) {
     const outcome = dispatch(action);
-    if (outcome.refusal) {
-      haptics.playWarning();
-      showSnackbar(describeRefusal(outcome.refusal));
-    } else {
-      haptics.playSuccess();
-      showSnackbar(t(`done.${messageKey}`, { name }));
-    }
+    reportOutcome(outcome, t(`done.${messageKey}`, { name }));
     return outcome;
   }
 

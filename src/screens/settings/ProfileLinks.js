@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ListRow, PendingBadge, PersonAvatar } from '../../components/common';
-import { selectPendingRecordIds, selectPeople, selectQueuedCallId } from '../../store';
+import { useIsPending } from '../../hooks/useIsPending';
+import { selectPeople, selectQueuedCallId } from '../../store';
 import { RowCard } from '../shared/RowCard';
 import { selectPersonAccess } from './personAccess';
 
@@ -11,7 +12,7 @@ function PersonRow({ person }) {
   const { t } = useTranslation('settings', { keyPrefix: 'more' });
   const navigation = useNavigation();
   const access = useSelector((state) => selectPersonAccess(state, person));
-  const isPending = useSelector(selectPendingRecordIds).includes(person.id);
+  const isPending = useIsPending(person.id);
 
   return (
     <ListRow

@@ -13,7 +13,8 @@ import {
   PersonAvatar,
 } from '../../components/common';
 import { spacing } from '../../constants/theme';
-import { selectActiveScenario, selectPendingRecordIds } from '../../store';
+import { useIsPending } from '../../hooks/useIsPending';
+import { selectActiveScenario } from '../../store';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
 import { LifetimeSheet } from './LifetimeSheet';
 
@@ -72,9 +73,7 @@ function ClaimRow({ claim, axis, person, onSelect }) {
 export function ClaimAgesCard({ matrix, peopleById, onSelect }) {
   const { t } = useTranslation('socialSecurity');
   const [isExplained, setIsExplained] = useState(false);
-  const isPending = useSelector((state) =>
-    selectPendingRecordIds(state).includes(selectActiveScenario(state)?.id),
-  );
+  const isPending = useIsPending(useSelector(selectActiveScenario)?.id);
   const { selected, rowAxis, columnAxis } = matrix;
   const axes = rowAxis ? [rowAxis, columnAxis] : [columnAxis];
   const isFixed = axes.every(({ isClaimFixed }) => isClaimFixed);

@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button, EmptyState, Screen } from '../../components/common';
+import { useScenarioProjection } from '../../hooks/useScenarioProjection';
 import {
   selectActiveScenario,
   selectDollarMode,
   selectOwnAccounts,
   selectPlanInputs,
-  selectScenarioPlan,
-  selectScenarioProjection,
-  selectSharedScenarioPlan,
-  selectSharedScenarioProjection,
   selectToday,
 } from '../../store';
 import { ExportPreviewCard } from './ExportPreviewCard';
@@ -25,12 +22,8 @@ const selectHasPrivateDetails = (state) =>
 
 /** Returns the input of both files. Its `plan` is null once the scenario is gone. */
 function useReport(scenarioId, includesPrivate) {
-  const [selectPlan, selectProjection] = includesPrivate
-    ? [selectScenarioPlan, selectScenarioProjection]
-    : [selectSharedScenarioPlan, selectSharedScenarioProjection];
   return {
-    plan: useSelector((state) => selectPlan(state, scenarioId)),
-    projection: useSelector((state) => selectProjection(state, scenarioId)),
+    ...useScenarioProjection(scenarioId, { isShared: !includesPrivate }),
     dollarMode: useSelector(selectDollarMode),
     today: useSelector(selectToday),
     includesPrivate,

@@ -5,7 +5,8 @@ import { useSelector } from 'react-redux';
 import { AppText, Card, PendingBadge } from '../../components/common';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
-import { selectDollarMode, selectHasDraftRetireAges, selectPendingRecordIds } from '../../store';
+import { useIsPending } from '../../hooks/useIsPending';
+import { selectDollarMode, selectHasDraftRetireAges } from '../../store';
 import { StrategyColumn } from './StrategyColumn';
 import { useStrategyActions } from './useStrategyActions';
 
@@ -15,7 +16,7 @@ export function StrategyCard({ comparison: { results, active }, onExplain }) {
   const dollarMode = useSelector(selectDollarMode);
   const isStacked = useStackedLayout();
   const { people, scenario } = active.plan;
-  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(scenario.id));
+  const isPending = useIsPending(scenario.id);
   const hasDraftAges = useSelector(selectHasDraftRetireAges);
   const { selectStrategy } = useStrategyActions(scenario);
   const youngest = people.find(({ id }) => id === active.figures.youngestPersonId);

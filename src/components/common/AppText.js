@@ -6,7 +6,7 @@ import { useColor } from '../theme/useAppTheme';
 
 // Large variants scale less, as in the system's own type ramps, so that a figure fits one line.
 const MAX_FONT_SCALES = { display: 1.3, headline: 1.4, titleLarge: 1.5, titleMedium: 1.8 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+export const DEFAULT_MAX_FONT_SCALE = 2;
 
 /**
  * Themed text. `variant` is a key of `typography`, `color` a token name or a literal, and `align`

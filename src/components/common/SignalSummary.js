@@ -44,7 +44,9 @@ export function SignalSummary({ signal, message, onPress }) {
         <AppText variant="titleLarge" color="onGradient">
           {title}
         </AppText>
-        <AppText color="onGradientSecondary">{message}</AppText>
+        <AppText color="onGradientSecondary" maxFontSizeMultiplier={1.4}>
+          {message}
+        </AppText>
       </View>
       <Icon name="information-outline" size={22} color="onGradientSecondary" />
     </Touchable>

@@ -8,6 +8,7 @@ import { RetirementHeading } from '../charts/RetirementHeading';
 import { useMeasuredWidth } from '../charts/useMeasuredWidth';
 import { AppText } from '../common/AppText';
 import { useHaptics } from '../theme/haptics';
+import { useStackedLayout } from '../theme/useStackedLayout';
 import { AgeSliderTrack } from './AgeSliderTrack';
 import { SLIDER_AGES, useSliderGesture } from './useSliderGesture';
 
@@ -27,6 +28,7 @@ export const AgeSlider = memo(function AgeSlider({
 }) {
   const { t } = useTranslation('charts');
   const haptics = useHaptics();
+  const isStacked = useStackedLayout();
   const { color } = TONES[role];
   const [width, handleLayout] = useMeasuredWidth();
   const testID = `age-slider-${role}`;
@@ -60,6 +62,12 @@ export const AgeSlider = memo(function AgeSlider({
     },
   });
 
+  const yearLabel = (
+    <AppText color="textSecondary" isNumeric style={styles.year}>
+      {year && t('slider.year', { year })}
+    </AppText>
+  );
+
   return (
     <View {...accessibilityProps}>
       {name && (
@@ -67,11 +75,10 @@ export const AgeSlider = memo(function AgeSlider({
           <AppText variant="titleLarge" color={color} isNumeric>
             {value}
           </AppText>
-          <AppText color="textSecondary" isNumeric style={styles.year}>
-            {year && t('slider.year', { year })}
-          </AppText>
+          {!isStacked && yearLabel}
         </RetirementHeading>
       )}
+      {name && isStacked && yearLabel}
       <AgeSliderTrack
         testID={testID}
         gesture={gesture}

@@ -6,6 +6,8 @@ import { useAppTheme } from '../theme/useAppTheme';
 import { FieldMessage } from './FieldMessage';
 
 export const FIELD_TEXT_STYLE = { fontSize: 16, fontWeight: '500' };
+/** The largest scale at which a long date fits one line of a field. */
+export const FIELD_MAX_FONT_SCALE = 1.7;
 
 /**
  * Draws `label` on the outline of `children` and the message below. The label is always in this

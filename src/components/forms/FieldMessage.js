@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { AppText, Icon } from '../common';
+import { AppText } from '../common';
+import { LineIcon } from '../common/LineIcon';
 
 const ERROR_ICON = { name: 'alert-circle', color: 'signalRed' };
 
@@ -17,7 +18,7 @@ export function FieldMessage({ error, hint, hintIcon, counter }) {
 
   return (
     <View style={styles.row}>
-      {icon && <Icon size={16} style={styles.icon} {...icon} />}
+      {icon && <LineIcon variant="caption" size={16} {...icon} />}
       <AppText
         variant="caption"
         color={error ? 'signalRed' : 'textSecondary'}
@@ -37,6 +38,5 @@ export function FieldMessage({ error, hint, hintIcon, counter }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, marginTop: 6, paddingHorizontal: spacing.xs },
-  icon: { marginTop: 1 },
   text: { flex: 1 },
 });

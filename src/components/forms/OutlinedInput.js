@@ -5,7 +5,7 @@ import { TextInput } from 'react-native-paper';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { Icon, Touchable } from '../common';
 import { useAppTheme } from '../theme/useAppTheme';
-import { FIELD_TEXT_STYLE, FieldFrame } from './FieldFrame';
+import { FIELD_MAX_FONT_SCALE, FIELD_TEXT_STYLE, FieldFrame } from './FieldFrame';
 
 const MULTILINE_HEIGHT = 120;
 
@@ -34,6 +34,7 @@ export function OutlinedInput({
           aria-label={label}
           accessibilityHint={error ?? hint}
           error={Boolean(error)}
+          maxFontSizeMultiplier={FIELD_MAX_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

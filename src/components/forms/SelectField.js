@@ -6,7 +6,7 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { searchOptions } from '../../utils/searchOptions';
 import { AppText, Icon, OptionSheet, Touchable } from '../common';
 import { useAppTheme } from '../theme/useAppTheme';
-import { FIELD_TEXT_STYLE, FieldFrame } from './FieldFrame';
+import { FIELD_MAX_FONT_SCALE, FIELD_TEXT_STYLE, FieldFrame } from './FieldFrame';
 import { OutlinedInput } from './OutlinedInput';
 import { useField } from './useField';
 
@@ -51,6 +51,7 @@ export function SelectField({ name, label, options, searchLabel, ...messageProps
       >
         <AppText
           color={selectedOption ? 'text' : 'textSecondary'}
+          maxFontSizeMultiplier={FIELD_MAX_FONT_SCALE}
           style={[FIELD_TEXT_STYLE, styles.value]}
         >
           {displayText}

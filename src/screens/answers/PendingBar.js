@@ -9,5 +9,5 @@ export function PendingBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', top: 4, bottom: 4, left: 0, width: 132, borderRadius: radii.full },
+  bar: { position: 'absolute', left: 0, width: 132, height: 20, borderRadius: radii.full },
 });

@@ -38,7 +38,12 @@ export function ExploreGrid() {
             style={[styles.tile, { flexBasis }]}
           >
             <Icon name={icon} size={26} color="primary" />
-            <AppText variant="bodyStrong" align="center" style={styles.label}>
+            <AppText
+              variant="bodyStrong"
+              align="center"
+              maxFontSizeMultiplier={1.7}
+              style={styles.label}
+            >
               {t(`explore.${id}`)}
             </AppText>
           </Card>

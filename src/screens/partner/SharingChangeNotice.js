@@ -26,6 +26,7 @@ function ChangeNotice({ change }) {
 
   return (
     <Notice
+      isPinned
       {...NOTICE_PROPS[change]}
       title={t(`change.${change}.title`, { name })}
       message={t(`change.${change}.message`)}

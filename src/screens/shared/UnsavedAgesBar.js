@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText, Button } from '../../components/common';
+import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
 import { useSaveActiveScenario } from '../../hooks/useSaveActiveScenario';
 import { resetDraftRetireAges, saveDraftRetireAges, selectActiveScenario } from '../../store';
@@ -11,13 +12,14 @@ import { resetDraftRetireAges, saveDraftRetireAges, selectActiveScenario } from 
 export function UnsavedAgesBar() {
   const { t } = useTranslation('dashboard');
   const dispatch = useDispatch();
+  const isStacked = useStackedLayout();
   const saveActiveScenario = useSaveActiveScenario();
   const { name } = useSelector(selectActiveScenario);
   const saveAges = () => saveActiveScenario(saveDraftRetireAges, t('ages.saved', { name }));
 
   return (
     <View style={styles.bar}>
-      <AppText color="textSecondary" style={styles.status}>
+      <AppText color="textSecondary" style={[styles.status, isStacked && styles.fullWidth]}>
         {t('ages.unsaved')}
       </AppText>
       <Button
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  fullWidth: { flexBasis: '100%' },
   status: { flexGrow: 1 },
   save: { minWidth: 84 },
 });

@@ -22,6 +22,7 @@ function SyncNotice({ notice, followingCount }) {
   return (
     <>
       <Notice
+        isPinned
         tone={tone}
         title={title}
         message={[...sentences, ...countSentences].join(' ')}

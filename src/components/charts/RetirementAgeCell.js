@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { useAppTheme } from '../theme/useAppTheme';
+import { useNarrowLayout } from '../theme/useNarrowLayout';
 
 const GAP_PADDING = 1.5;
 const RING_WIDTH = 2;
@@ -25,6 +26,7 @@ export function PendingCell() {
 /** One square of `RetirementAgeGrid`. The touch target includes the gap around the square. */
 export function RetirementAgeCell({ signal, text, label, isSelected, onPress }) {
   const { colors } = useAppTheme();
+  const isNarrow = useNarrowLayout();
   const tone = TONES[signal];
   const contentColor = isSelected ? 'onPerson' : tone.color;
 
@@ -46,7 +48,7 @@ export function RetirementAgeCell({ signal, text, label, isSelected, onPress }) 
           variant="labelSmall"
           color={contentColor}
           allowFontScaling={false}
-          style={styles.text}
+          style={[styles.text, isNarrow && styles.narrowText]}
         >
           {text}
         </AppText>
@@ -66,4 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   text: { fontWeight: '600', letterSpacing: -0.4 },
+  narrowText: { fontSize: 11, letterSpacing: -0.5 },
 });

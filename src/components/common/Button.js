@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radii, shadows, sizes, spacing } from '../../constants/theme';
 import { useAppTheme } from '../theme/useAppTheme';
+import { useNarrowLayout } from '../theme/useNarrowLayout';
 import { useStackedLayout } from '../theme/useStackedLayout';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -71,11 +72,12 @@ export function Button({
 /** Lays out buttons side by side, and wraps them when their labels do not fit one line. */
 export function ButtonRow({ children }) {
   const isStacked = useStackedLayout();
+  const isNarrow = useNarrowLayout();
 
   return (
     <View style={[styles.row, isStacked && styles.stackedRow]}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={styles.rowItem}>
+        <View key={child.key} style={[styles.rowItem, isNarrow && styles.narrowRowItem]}>
           {child}
         </View>
       ))}
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stackedRow: { flexDirection: 'column', flexWrap: 'nowrap' },
   rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  narrowRowItem: { minWidth: '36%' },
   floatingButton: { ...shadows.floatingButton, borderRadius: radii.full },
   floatingGradient: {
     width: sizes.floatingButton,

@@ -42,7 +42,7 @@ export function Metric({
           {value}
         </AppText>
         {Boolean(suffix) && (
-          <AppText color="textSecondary" style={styles.label}>
+          <AppText variant={labelVariant} color="textSecondary" style={styles.label}>
             {suffix}
           </AppText>
         )}

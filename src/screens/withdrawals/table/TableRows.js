@@ -6,6 +6,7 @@ import { AppText, Icon, Touchable } from '../../../components/common';
 import { useColor } from '../../../components/theme/useAppTheme';
 import { spacing } from '../../../constants/theme';
 import { TONES } from '../../../constants/tones';
+import { getShortName } from '../../../utils/describeScenario';
 import { formatCurrency, formatTableCurrency } from '../../../utils/format';
 import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 import { MAX_FONT_SCALE } from './tableLayout';
@@ -102,7 +103,7 @@ export const MilestoneRow = memo(function MilestoneRow({ milestone, height, peop
         ellipsizeMode="middle"
         style={styles.milestoneText}
       >
-        {t(`milestones.${type}`, { name: person?.displayLabel })}
+        {t(`milestones.${type}`, { name: person && getShortName(person) })}
       </CellText>
     </View>
   );

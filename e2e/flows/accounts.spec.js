@@ -78,7 +78,7 @@ test('each visibility level, and a delete, arrives on the partner’s phone', as
   await pressButton(page, 'Delete account');
   await expect(getDialog(page)).toContainText('Luis will no longer see an “Other assets” sum');
   await confirmDialog(page, 'Delete');
-  await expect(getVisibleText(spousePage, 'This account is no longer here')).toBeVisible();
+  await expect(getVisibleText(spousePage, 'This account is gone')).toBeVisible();
 });
 
 test('a new account is shared at its first save, and a private one shows the new sum first', async ({

@@ -97,7 +97,7 @@ test('after sharing ends', async ({ openPhone }) => {
   const page = await openAccounts(openPhone, owner);
   await pressButton(page, 'Hospital 401(k)');
   await callAsUser(owner, 'revokeInvite', { inviteId });
-  await expect(getVisibleText(page, 'This account is no longer here')).toBeVisible();
+  await expect(getVisibleText(page, 'This account is gone')).toBeVisible();
   await captureScreen(page, 'accounts-missing');
   await pressButton(page, 'Done');
   await captureScreen(page, 'accounts-left-out');
@@ -110,6 +110,6 @@ test('a first raise before the partner has joined', async ({ openPhone }) => {
   await pressButton(page, 'Save and share the total');
   await captureScreen(page, 'accounts-confirm-not-joined');
   await confirmDialog(page, 'Cancel');
-  await getVisibleText(page, 'You cannot hide this detail later.').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'You can’t hide this detail later.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'accounts-editor-not-joined', { fullHeight: 1250 });
 });

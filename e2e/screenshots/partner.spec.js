@@ -84,7 +84,7 @@ test('joining with a plan, reviewing and separating', async ({ openPhone }) => {
   await pressButton(page, 'Review your entries');
   await captureState(page, 'entries are in', 'review-joined');
   await pressButton(page, 'Delete His 401(k)');
-  await captureState(page, 'It leaves your plan', 'review-delete');
+  await captureState(page, 'It’s removed from every scenario', 'review-delete');
   await confirmDialog(page, 'Cancel');
   await openPartnerScreen(page);
   await captureState(page, 'Sharing with Luis', 'accepted', { fullHeight: 1500 });

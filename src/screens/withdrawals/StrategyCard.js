@@ -15,13 +15,13 @@ export function StrategyCard({ comparison: { results, active }, onExplain }) {
   const { t } = useTranslation('withdrawals');
   const dollarMode = useSelector(selectDollarMode);
   const isStacked = useStackedLayout();
-  const { people, scenario } = active.plan;
+  const { household, people, scenario } = active.plan;
   const isPending = useIsPending(scenario.id);
   const hasDraftAges = useSelector(selectHasDraftRetireAges);
   const { selectStrategy } = useStrategyActions(scenario);
   const youngest = people.find(({ id }) => id === active.figures.youngestPersonId);
   const notes = [
-    t(`strategies.descriptions.${active.strategy}`),
+    t('strategies.untaxedNote', { age: household.planEndAge }),
     people.length > 1 && t('strategies.ageNote', { name: youngest.displayLabel }),
     hasDraftAges && t('strategies.draftNote'),
   ];
@@ -44,6 +44,7 @@ export function StrategyCard({ comparison: { results, active }, onExplain }) {
           />
         ))}
       </View>
+      <AppText>{t(`strategies.descriptions.${active.strategy}`)}</AppText>
       <AppText variant="caption" color="textSecondary">
         {notes.filter(Boolean).join(' ')}
       </AppText>

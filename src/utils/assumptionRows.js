@@ -1,13 +1,9 @@
 import { i18n } from '../i18n';
 import { resolvePeople } from './describeScenario';
-import { formatCurrency, formatPercent } from './format';
+import { formatPercent } from './format';
+import { formatYearlyAmount, formatYesNo } from './formatText';
 
 const getText = (key, values) => i18n.t(`scenarios:assumptions.${key}`, values);
-
-export const formatYesNo = (isTrue) => getText(isTrue ? 'yes' : 'no');
-
-export const formatYearlyAmount = (amount) =>
-  i18n.t('common:period.perYear', { amount: formatCurrency(amount) });
 
 /** Returns `{ id, label, value }` for each assumption of the scenario of `plan`. */
 export function listScenarioRows(plan) {

@@ -1,5 +1,7 @@
 import { getBirthYear } from '../engine/dates';
 import { i18n } from '../i18n';
+import { formatCurrency } from './format';
+import { formatYearlyAmount } from './formatText';
 
 export const DURATIONS = ['once', 'range', 'life'];
 
@@ -12,8 +14,14 @@ export function describePeriod({ startYear, endYear }) {
   return i18n.t(`cashFlows:period.${getDuration({ startYear, endYear })}`, { startYear, endYear });
 }
 
+/** `$24,000/yr`, or `$24,000` for a cash flow of one year. */
+export function formatCashFlowAmount(cashFlow) {
+  const formatAmount = getDuration(cashFlow) === 'once' ? formatCurrency : formatYearlyAmount;
+  return formatAmount(cashFlow.annualAmount);
+}
+
 /** Returns a sentence with the ages of `people` in `year`, or a note that `year` has passed. */
-export function describeAges(year, { people, currentPerson, currentYear }) {
+export function describeAgesInYear(year, { people, currentPerson, currentYear }) {
   if (year < currentYear) return i18n.t('cashFlows:ages.past', { year: currentYear });
   const [first, second] = people.map((person) =>
     i18n.t(person.id === currentPerson.id ? 'cashFlows:ages.own' : 'cashFlows:ages.named', {

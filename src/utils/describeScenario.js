@@ -37,6 +37,15 @@ export function describeScenario(plan) {
   });
 }
 
+/** Returns an `OptionSheet` option for each of `scenarios`, described for the people of `plan`. */
+export function listScenarioOptions(plan, scenarios) {
+  return scenarios.map((scenario) => ({
+    value: scenario.id,
+    label: scenario.name,
+    description: describeScenario({ ...plan, scenario }),
+  }));
+}
+
 /** The text that follows the signal badge: `$836K in 2070`, or `in 2058` after "Runs short". */
 export function describeOutcome({ signal, depletionYear, netWorthAtEnd }, dollarMode) {
   if (signal === 'red') return i18n.t('scenarios:outcome.depleted', { year: depletionYear });

@@ -60,21 +60,10 @@ function formatInCompactUnit(amount, currencySymbol) {
   return `${getNegativeSign(amount)}${currencySymbol}${Math.abs(amount) / divisor}${suffix}`;
 }
 
-/** Whole number with separators: `612,400`. */
-export function formatNumber(value) {
-  const rounded = roundToStep(value, 1);
-  return getNegativeSign(rounded) + groupDigits(Math.abs(rounded));
-}
-
 /** Whole dollars: `$612,400`, `−$1,200`. */
 export function formatCurrency(amount) {
   const rounded = roundToStep(amount, 1);
   return `${getNegativeSign(rounded)}$${groupDigits(Math.abs(rounded))}`;
-}
-
-/** Whole dollars with an explicit sign: `+$7,500`, `−$1,200`, `$0`. */
-export function formatSignedCurrency(amount) {
-  return getPositiveSign(roundToStep(amount, 1)) + formatCurrency(amount);
 }
 
 /** Whole dollars, or an em dash for an amount that rounds to zero. */

@@ -1,9 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { convertAmount } from './yearFigures';
+
 /** Returns the `{ year, value }` chart points of `projection`, cached by identity and mode. */
 export const getNetWorthPoints = weakMapMemoize((projection, dollarMode) =>
-  projection.years.map(({ year, netWorth, inflationFactor }) => ({
-    year,
-    value: dollarMode === 'today' ? netWorth / inflationFactor : netWorth,
+  projection.years.map((row) => ({
+    year: row.year,
+    value: convertAmount(row.netWorth, row, dollarMode),
   })),
 );

@@ -1,13 +1,10 @@
 // Read-only rows of a decision's snapshot, each `{ id, label, value }`.
 import { i18n } from '../i18n';
-import { formatYearlyAmount, formatYesNo } from './assumptionRows';
 import { getShortName, resolvePeople } from './describeScenario';
-import { formatCompactCurrency, formatCurrency, formatDate, formatPercent } from './format';
+import { formatCompactCurrency, formatDate, formatPercent } from './format';
+import { formatMonthlyAmount, formatYearlyAmount, formatYesNo } from './formatText';
 
 const getText = (key, values) => i18n.t(`decisions:${key}`, values);
-
-const formatMonthlyAmount = (amount) =>
-  i18n.t('common:period.perMonth', { amount: formatCurrency(amount) });
 
 const createRow = (key, value, values) => ({
   id: key,

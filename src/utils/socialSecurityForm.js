@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { PERSON_DEFAULTS, RANGES } from '../../functions/shared/limits';
 import { calculateBenefitAtAge, calculatePiaFromBenefit } from '../engine';
+import { MONTHS_PER_YEAR } from '../engine/dates';
 import { i18n } from '../i18n';
 import { createAmountSchema, createIntegerSchema } from './fieldSchemas';
 import { getCurrentAge } from './personForm';
 
 const MAX_PLAUSIBLE_BENEFIT = 6000;
-const MONTHS_PER_YEAR = 12;
 
 const getMessage = (key, values) => i18n.t(`onboarding:socialSecurity.errors.${key}`, values);
 
@@ -92,4 +92,9 @@ export function createSocialSecuritySchema(values, { birthDate, today }) {
   return values.hasClaimedSocialSecurity
     ? createClaimedSchema(values, birthDate, age)
     : createUnclaimedSchema(values, age);
+}
+
+/** Returns a new `person` with the default claim age, or the next one that has not passed. */
+export function addClaimAge(person, today) {
+  return { ...person, ssClaimAge: getUpcomingClaimAge(getCurrentAge(person.birthDate, today)) };
 }

@@ -14,7 +14,7 @@ export function describeAges(plan, personIds, ages) {
 }
 
 /** Returns what is left at the end of `trial`, or the year in which its money runs out. */
-export function describeOutcome({ signal, signalReason, endingBalance }, dollarMode) {
+export function describeTrialOutcome({ signal, signalReason, endingBalance }, dollarMode) {
   if (signal === 'red') {
     return i18n.t('answers:outcome.depleted', { year: signalReason.depletionYear });
   }

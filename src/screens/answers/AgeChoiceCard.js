@@ -7,7 +7,7 @@ import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { SIGNAL_ICONS } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { selectHasDraftRetireAges } from '../../store';
-import { describeAges, describeOutcome } from '../../utils/trialText';
+import { describeAges, describeTrialOutcome } from '../../utils/trialText';
 import { UnsavedAgesBar } from '../shared/UnsavedAgesBar';
 import { findTrial } from './ageMapCells';
 
@@ -47,7 +47,7 @@ export function AgeChoiceCard({ plan, personIds, ages, map, dollarMode }) {
         {!map && t('pending')}
         {trial &&
           t('map.choiceSummary', {
-            outcome: describeOutcome(trial, dollarMode),
+            outcome: describeTrialOutcome(trial, dollarMode),
             neighbor: describeNeighbor(t, map, ages, trial),
           })}
       </AppText>

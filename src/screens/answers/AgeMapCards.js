@@ -10,7 +10,7 @@ import { spacing } from '../../constants/theme';
 import { createTimeline } from '../../engine';
 import { selectDollarMode, selectRetireAges, setDraftRetireAges } from '../../store';
 import { formatCellAmount } from '../../utils/format';
-import { describeOutcome, getPersonName } from '../../utils/trialText';
+import { describeTrialOutcome, getPersonName } from '../../utils/trialText';
 import { AgeChoiceCard } from './AgeChoiceCard';
 import { findTrial, getCellAges, listPersonIds } from './ageMapCells';
 import { useAgeMap } from './useAgeMap';
@@ -38,7 +38,7 @@ export function AgeMapCards({ plan }) {
       signal === 'red'
         ? t('map.depletionAge', { age: depletionYear - youngest.birthYear })
         : formatCellAmount(endingBalance[dollarMode]);
-    return { signal, text, description: describeOutcome(trial, dollarMode) };
+    return { signal, text, description: describeTrialOutcome(trial, dollarMode) };
   }
 
   return (

@@ -7,7 +7,7 @@ import { AppText, DividedList, InsetPanel, SignalBadge } from '../../components/
 import { spacing } from '../../constants/theme';
 import { applyScenarioPatch, calculateProjection } from '../../engine';
 import { getNetWorthPoints } from '../../utils/netWorthPoints';
-import { describeOutcome } from '../../utils/trialText';
+import { describeTrialOutcome } from '../../utils/trialText';
 
 const CHART_HEIGHT = 180;
 
@@ -17,7 +17,7 @@ function TrialRow({ label, trial, dollarMode }) {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {describeOutcome(trial, dollarMode)}
+          {describeTrialOutcome(trial, dollarMode)}
         </AppText>
       </View>
       <SignalBadge signal={trial.signal} />

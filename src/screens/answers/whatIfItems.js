@@ -1,7 +1,7 @@
 import { listWhatIfs } from '../../engine';
 import { i18n } from '../../i18n';
 import { formatPercent } from '../../utils/format';
-import { describeOutcome, getPersonName } from '../../utils/trialText';
+import { describeTrialOutcome, getPersonName } from '../../utils/trialText';
 
 const t = i18n.getFixedT(null, 'answers');
 
@@ -24,7 +24,7 @@ const WHAT_IF_TYPES = {
 
 /** Returns the text that follows the signal badge, which already says that a red trial runs short. */
 function describeDetail(trial, dollarMode) {
-  if (trial.signal !== 'red') return describeOutcome(trial, dollarMode);
+  if (trial.signal !== 'red') return describeTrialOutcome(trial, dollarMode);
   return t('scenarios:outcome.depleted', { year: trial.depletionYear });
 }
 

@@ -15,7 +15,7 @@ import {
 } from '../../components/forms';
 import { useHolderField, useHolders } from '../../hooks/useHolders';
 import { selectStartYear } from '../../store';
-import { describeAges, DURATIONS } from '../../utils/cashFlowPeriod';
+import { describeAgesInYear, DURATIONS } from '../../utils/cashFlowPeriod';
 import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../../utils/cashFlowTypes';
 import { createYearSchema } from '../../utils/fieldSchemas';
 import { VALUE_TYPES } from '../../utils/valueTypes';
@@ -30,7 +30,7 @@ function YearField({ value, ...fieldProps }) {
   return (
     <NumberField
       valueType={VALUE_TYPES.year}
-      hint={year && describeAges(year, { people, currentPerson, currentYear })}
+      hint={year && describeAgesInYear(year, { people, currentPerson, currentYear })}
       {...fieldProps}
     />
   );

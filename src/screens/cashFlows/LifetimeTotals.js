@@ -7,8 +7,8 @@ import { spacing } from '../../constants/theme';
 import { sumDollars } from '../../engine';
 import { selectDollarMode } from '../../store';
 import { formatCompactCurrency } from '../../utils/format';
+import { YEAR_FIGURES } from '../../utils/yearFigures';
 
-const getIncome = (row) => row.pensionIncome + row.otherIncome;
 const getExpenses = (row) => row.expenses;
 
 /** The income and the expenses of all cash flows, summed over the rows of `projection`. */
@@ -23,7 +23,7 @@ export function LifetimeTotals({ projection }) {
       <View style={styles.metrics}>
         <Metric
           label={t('list.totalIncome')}
-          value={formatTotal(getIncome)}
+          value={formatTotal(YEAR_FIGURES.otherIncome)}
           style={styles.metric}
         />
         <Metric

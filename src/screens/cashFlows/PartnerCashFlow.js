@@ -4,6 +4,7 @@ import { useHolders } from '../../hooks/useHolders';
 import { describePeriod, getDuration } from '../../utils/cashFlowPeriod';
 import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../../utils/cashFlowTypes';
 import { formatCurrency, formatPercent } from '../../utils/format';
+import { formatYesNo } from '../../utils/formatText';
 import { ReadOnlyRecord } from '../shared/ReadOnlyRecord';
 
 export function PartnerCashFlow({ cashFlow, partner, onBack }) {
@@ -24,10 +25,7 @@ export function PartnerCashFlow({ cashFlow, partner, onBack }) {
         createRow('type', t(`type.${cashFlow.type}`)),
         { label: t('accounts:holder.heldAs'), value: describeHolder(cashFlow.holderId) },
         createRow('when', describePeriod(cashFlow)),
-        createRow(
-          'isInflationAdjusted',
-          t(cashFlow.isInflationAdjusted ? 'detail.yes' : 'detail.no'),
-        ),
+        createRow('isInflationAdjusted', formatYesNo(cashFlow.isInflationAdjusted)),
         hasSurvivorShare(cashFlow, people) &&
           createRow('survivorPct', formatPercent(cashFlow.survivorPct)),
       ]}

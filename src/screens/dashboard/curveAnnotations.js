@@ -1,6 +1,4 @@
-import { truncateText } from '../../utils/truncateText';
-
-const MAX_NAME_LENGTH = 12;
+import { getShortName } from '../../utils/describeScenario';
 
 // `timeline` is the result of createTimeline(plan); its people are in the order of plan.people.
 
@@ -20,9 +18,9 @@ export function getRetirementMarkers(plan, timeline) {
 
 /** Returns `{ name, age }` for each person whom the projection assumes to be alive in `year`. */
 export function getLivingAges(plan, { people, firstDeath }, year) {
-  return plan.people.flatMap(({ displayLabel }, index) => {
+  return plan.people.flatMap((person, index) => {
     const hasDied = index === firstDeath?.personIndex && year > firstDeath.year;
-    const name = truncateText(displayLabel, MAX_NAME_LENGTH);
+    const name = getShortName(person);
     return hasDied ? [] : [{ name, age: year - people[index].birthYear }];
   });
 }

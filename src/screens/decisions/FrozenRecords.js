@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/common';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/icons';
-import { formatYearlyAmount } from '../../utils/assumptionRows';
-import { describePeriod, getDuration } from '../../utils/cashFlowPeriod';
+import { describePeriod, formatCashFlowAmount } from '../../utils/cashFlowPeriod';
 import { CASH_FLOW_TYPE_ICONS, hasSurvivorShare } from '../../utils/cashFlowTypes';
 import { findAuthor, getShortName } from '../../utils/describeScenario';
 import { formatCurrency, formatPercent } from '../../utils/format';
+import { formatYearlyAmount } from '../../utils/formatText';
 import { RecordList, RecordRow, RowTags } from '../shared/RowParts';
 
 /** A row in the color of the holder of `record`, whom it names if there are two `people`. */
@@ -90,7 +90,6 @@ export function FrozenCashFlows({ snapshot: { cashFlows, people } }) {
   const { t } = useTranslation('decisions');
 
   function renderRow(cashFlow) {
-    const formatAmount = getDuration(cashFlow) === 'once' ? formatCurrency : formatYearlyAmount;
     return (
       <HeldRow
         key={cashFlow.id}
@@ -98,7 +97,7 @@ export function FrozenCashFlows({ snapshot: { cashFlows, people } }) {
         people={people}
         icon={CASH_FLOW_TYPE_ICONS[cashFlow.type]}
         title={cashFlow.name}
-        amount={formatAmount(cashFlow.annualAmount)}
+        amount={formatCashFlowAmount(cashFlow)}
         captions={[
           t(`cashFlows:type.${cashFlow.type}`),
           describePeriod(cashFlow),

@@ -1,3 +1,4 @@
+import { MONTHS_PER_YEAR } from '../../engine/dates';
 import { YEAR_FIGURES } from '../../utils/yearFigures';
 
 const BENEFIT_SIGNS = { own: 1, spousal: 1, survivor: 1, withheld: -1 };
@@ -26,7 +27,7 @@ export function explainSocialSecurity({ t, row, year, details, createLine, getNa
     return { sentence: t('socialSecurity.none', { year }) };
   }
   const partialYearNotes = details.socialSecurity
-    .filter(({ monthCount }) => monthCount > 0 && monthCount < 12)
+    .filter(({ monthCount }) => monthCount > 0 && monthCount < MONTHS_PER_YEAR)
     .map(({ personId, monthCount }) =>
       t('socialSecurity.partialYear', { name: getName(personId), count: monthCount }),
     );

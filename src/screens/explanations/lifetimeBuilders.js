@@ -1,4 +1,5 @@
 import { createTimeline, getTaxYears, sumDollars } from '../../engine';
+import { sumBy } from '../../engine/sumBy';
 import { INCOME_FIGURES, YEAR_FIGURES } from '../../utils/yearFigures';
 
 const YEARS_PER_DECADE = 10;
@@ -51,7 +52,7 @@ export function explainIncomeChart({ t, plan, projection, dollarMode, createLine
     label: t(`withdrawals:series.${name}`),
     amount: sumDollars(rows, getAmount)[dollarMode],
   }));
-  const total = lines.reduce((sum, { amount }) => sum + amount, 0);
+  const total = sumBy(lines, ({ amount }) => amount);
   return {
     title: t('withdrawals:chart.title'),
     sentence: t('lifetime.income'),

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { STATE_CODES } from '../../../functions/shared/limits';
 import { i18n } from '../../i18n';
 import { createAmountSchema, createChoiceSchema } from '../../utils/fieldSchemas';
-import { createPersonSchema, EMPTY_PERSON_VALUES, getCurrentAge } from '../../utils/personForm';
-import { getUpcomingClaimAge } from '../../utils/socialSecurityForm';
+import { createPersonSchema, EMPTY_PERSON_VALUES } from '../../utils/personForm';
+import { addClaimAge } from '../../utils/socialSecurityForm';
 
 export const ONBOARDING_DEFAULT_VALUES = {
   ...EMPTY_PERSON_VALUES,
@@ -31,10 +31,6 @@ export function createHouseholdSchema(values, today) {
       ...(values.hasPartner && { partner: createPersonSchema(values.partner, today) }),
     }),
   );
-}
-
-export function addClaimAge(person, today) {
-  return { ...person, ssClaimAge: getUpcomingClaimAge(getCurrentAge(person.birthDate, today)) };
 }
 
 export function createHouseholdInput({ stateCode, annualSpending, partner, ...person }, today) {

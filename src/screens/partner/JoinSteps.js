@@ -15,7 +15,7 @@ import {
 } from '../../components/person';
 import { selectToday } from '../../store';
 import { createPersonSchema, EMPTY_PERSON_VALUES } from '../../utils/personForm';
-import { addClaimAge } from '../onboarding/onboardingForm';
+import { addClaimAge } from '../../utils/socialSecurityForm';
 import { JoinInvitation } from './JoinInvitation';
 
 const STEP_NAMES = ['invitation', 'disclaimer', 'aboutYou'];

@@ -11,7 +11,7 @@ import {
   saveCashFlow,
   selectPartnerPerson,
 } from '../../store';
-import { describePeriod, getDuration } from '../../utils/cashFlowPeriod';
+import { describePeriod, formatCashFlowAmount } from '../../utils/cashFlowPeriod';
 import { CASH_FLOW_TYPE_ICONS } from '../../utils/cashFlowTypes';
 import { formatCurrency } from '../../utils/format';
 import { PartnerAccountsCard } from '../accounts/PartnerAccountsCard';
@@ -37,12 +37,10 @@ function AccountReview({ cause, account }) {
 }
 
 function CashFlowReview({ cause, cashFlow }) {
-  const { t } = useTranslation('common');
-  const amount = formatCurrency(cashFlow.annualAmount);
   const row = {
     icon: CASH_FLOW_TYPE_ICONS[cashFlow.type],
     subtitle: describePeriod(cashFlow),
-    amount: getDuration(cashFlow) === 'once' ? amount : t('period.perYear', { amount }),
+    amount: formatCashFlowAmount(cashFlow),
   };
   return (
     <ReviewCard

@@ -8,7 +8,7 @@ import { AppText, Icon, OptionSheet, SignalBadge, Touchable } from '../../compon
 import { useColor } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
 import { selectScenarios } from '../../store';
-import { describeRetireAges, describeScenario } from '../../utils/describeScenario';
+import { describeRetireAges, listScenarioOptions } from '../../utils/describeScenario';
 
 const SWATCH_SHAPES = { first: 'line', second: 'dashed' };
 
@@ -46,11 +46,7 @@ export function ComparisonPicker({ position, result, onSelect, style }) {
         <OptionSheet
           isVisible
           title={title}
-          options={scenarios.map((scenario) => ({
-            value: scenario.id,
-            label: scenario.name,
-            description: describeScenario({ ...plan, scenario }),
-          }))}
+          options={listScenarioOptions(plan, scenarios)}
           selectedValue={plan.scenario.id}
           onSelect={onSelect}
           onClose={() => setIsOpen(false)}

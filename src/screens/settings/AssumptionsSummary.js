@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, DividedList, KeyValueRow, ListRow, Notice } from '../../components/common';
 import { formatCurrency, formatPercent } from '../../utils/format';
+import { formatYesNo } from '../../utils/formatText';
 import { TaxNotes } from './TaxNotes';
 
 /** The assumptions as the invited spouse sees them. */
@@ -15,7 +16,7 @@ export function AssumptionsSummary({ household, ownerName }) {
     planEndAge: household.planEndAge,
     survivorSpendingPct: formatPercent(household.survivorSpendingPct),
     benchmarkPremiumMonthly: premium === null ? t('assumptions.average') : formatCurrency(premium),
-    hasPartnerHealthCoverage: t(household.hasPartnerHealthCoverage ? 'yes' : 'no'),
+    hasPartnerHealthCoverage: formatYesNo(household.hasPartnerHealthCoverage),
   };
 
   return (

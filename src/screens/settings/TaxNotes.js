@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '../../components/common';
-import { getTaxYears } from '../../engine';
+import { describeTaxTables } from '../../utils/describeTaxRules';
 
 export function TaxNotes({ stateCode, isCouple }) {
   const { t } = useTranslation('settings', { keyPrefix: 'assumptions' });
-  const taxYears = getTaxYears(stateCode);
 
   return (
     <>
@@ -15,7 +14,7 @@ export function TaxNotes({ stateCode, isCouple }) {
         </Hint>
       )}
       <Hint icon="calendar-check-outline" isCompact>
-        {t(taxYears.state ? 'taxYearWithState' : 'taxYear', taxYears)}
+        {describeTaxTables(stateCode)}
       </Hint>
     </>
   );

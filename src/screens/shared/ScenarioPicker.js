@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, HeaderPill, Hint, OptionSheet, StatusBadge } from '../../components/common';
-import { resolvePerson } from '../../engine';
 import {
   selectActiveScenario,
   selectHasDraftRetireAges,
@@ -13,7 +12,7 @@ import {
   selectStartYear,
   setActiveScenario,
 } from '../../store';
-import { formatCompactCurrency } from '../../utils/format';
+import { describeScenario } from '../../utils/describeScenario';
 
 function ScenarioSheet({ activeId, onClose }) {
   const { t } = useTranslation('dashboard');
@@ -23,20 +22,6 @@ function ScenarioSheet({ activeId, onClose }) {
   const people = useSelector(selectPeople);
   const startYear = useSelector(selectStartYear);
   const hasDraft = useSelector(selectHasDraftRetireAges);
-
-  function describeScenario(scenario) {
-    const ages = people.map((person) => {
-      const { hasRetired, retireAge } = resolvePerson(person, { scenario, startYear });
-      return t(hasRetired ? 'picker.retired' : 'personAge', {
-        name: person.displayLabel,
-        age: retireAge,
-      });
-    });
-    return t('picker.description', {
-      ages: ages.join(', '),
-      spending: formatCompactCurrency(scenario.annualSpending),
-    });
-  }
 
   function openScenarioList() {
     onClose();
@@ -50,7 +35,7 @@ function ScenarioSheet({ activeId, onClose }) {
       options={scenarios.map((scenario) => ({
         value: scenario.id,
         label: scenario.name,
-        description: describeScenario(scenario),
+        description: describeScenario({ people, startYear, scenario }),
         children: scenario.isBaseline && <StatusBadge label={t('baseline')} icon="flag" />,
       }))}
       selectedValue={activeId}

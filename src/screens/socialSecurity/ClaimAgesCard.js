@@ -16,12 +16,10 @@ import { spacing } from '../../constants/theme';
 import { useIsPending } from '../../hooks/useIsPending';
 import { selectActiveScenario } from '../../store';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
+import { formatMonthlyAmount } from '../../utils/formatText';
 import { LifetimeSheet } from './LifetimeSheet';
 
 const AVATAR_SIZE = 32;
-
-const formatMonthly = (amount, t) =>
-  t('common:period.perMonth', { amount: formatCurrency(amount) });
 
 const getClaimValues = ({ piaPct, claimYear }) => ({
   percent: formatPercent(piaPct, 1),
@@ -46,14 +44,14 @@ function ClaimRow({ claim, axis, person, onSelect }) {
         leading={<PersonAvatar name={name} role={person.role} size={AVATAR_SIZE} />}
         title={t(axis.isClaimFixed ? 'ages.claimed' : 'ages.claims', { name, age: claim.claimAge })}
         subtitle={t('ages.detail', getClaimValues(claim))}
-        amount={formatMonthly(claim.ownMonthly, t)}
+        amount={formatMonthlyAmount(claim.ownMonthly)}
         onPress={axis.isClaimFixed ? undefined : () => setIsSheetVisible(true)}
       />
       {claim.spousalMonthly > 0 && (
         <View style={styles.topUp}>
           <KeyValueRow
             label={t('ages.topUp')}
-            value={`+${formatMonthly(claim.spousalMonthly, t)}`}
+            value={`+${formatMonthlyAmount(claim.spousalMonthly)}`}
           />
         </View>
       )}

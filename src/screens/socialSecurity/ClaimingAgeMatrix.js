@@ -5,7 +5,7 @@ import { AppText } from '../../components/common';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
-import { formatCurrency } from '../../utils/format';
+import { formatMonthlyAmount } from '../../utils/formatText';
 import { MATRIX_FONT_SCALE, MatrixCell } from './MatrixCell';
 import { useIsNarrow } from './useIsNarrow';
 
@@ -28,7 +28,7 @@ function AxisHeading({ axis, option, person, style }) {
       </View>
       {option.ownMonthly > 0 && (
         <AppText {...detailProps} align="center">
-          {t('common:period.perMonth', { amount: formatCurrency(option.ownMonthly) })}
+          {formatMonthlyAmount(option.ownMonthly)}
         </AppText>
       )}
       {axis.isClaimFixed && <AppText {...detailProps}>{t('matrix.claimed')}</AppText>}

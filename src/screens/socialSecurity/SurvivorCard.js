@@ -9,6 +9,7 @@ import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { calculateSurvivorOutcome, createTimeline } from '../../engine';
 import { formatCurrency } from '../../utils/format';
+import { formatMonthlyAmount } from '../../utils/formatText';
 import { InfoSheet } from '../shared/InfoSheet';
 import { PersonSwitch } from '../shared/PersonSwitch';
 
@@ -33,7 +34,7 @@ function SurvivorSheet({ outcome, values, onClose }) {
     <InfoSheet
       articleId="survivor"
       title={t('survivor.title')}
-      figure={t('common:period.perMonth', { amount: monthly })}
+      figure={formatMonthlyAmount(outcome.monthly)}
       sentence={t('survivor.sentence')}
       groups={[{ rows, total: { label: t('survivor.total'), value: monthly } }]}
       tip={t('survivor.tip')}

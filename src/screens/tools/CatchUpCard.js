@@ -8,7 +8,7 @@ import { AppText, Button, Card, Hint, IconContainer, OptionSheet } from '../../c
 import { spacing } from '../../constants/theme';
 import { useCatchUpAlerts } from '../../hooks/useCatchUpAlerts';
 import { selectCurrentPerson, selectOwnAccounts } from '../../store';
-import { formatCurrency } from '../../utils/format';
+import { formatYearlyAmount } from '../../utils/formatText';
 import { CatchUpAlert } from './CatchUpAlert';
 
 function getTitleContext(alerts, currentPersonId) {
@@ -40,7 +40,7 @@ function UpdateButton({ alert, label }) {
         options={accounts.map(({ id, name, annualContribution }) => ({
           value: id,
           label: name,
-          amount: t('common:period.perYear', { amount: formatCurrency(annualContribution) }),
+          amount: formatYearlyAmount(annualContribution),
         }))}
         onSelect={openEditor}
         onClose={() => setIsSheetVisible(false)}

@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, DividedList, KeyValueRow } from '../../components/common';
 import { spacing } from '../../constants/theme';
+import { MONTHS_PER_YEAR } from '../../engine/dates';
 import { formatCurrency } from '../../utils/format';
-
-const FULL_YEAR_MONTH_COUNT = 12;
 
 function YearRow({ gapYear, people }) {
   const { t } = useTranslation('tools');
   const { year, enrollees, premium, subsidy, netCost } = gapYear;
   const describeEnrollee = ({ personId, age, monthCount }) => {
     const name = people.find(({ id }) => id === personId).displayLabel;
-    return monthCount < FULL_YEAR_MONTH_COUNT
+    return monthCount < MONTHS_PER_YEAR
       ? t('healthGap.years.enrolleeMonths', { name, age, count: monthCount })
       : t('healthGap.years.enrollee', { name, age });
   };

@@ -15,6 +15,7 @@ import {
 import { spacing } from '../../constants/theme';
 import { useArticleLink } from '../../hooks/useArticleLink';
 import { formatAge, formatCurrency, formatDate, formatPercent } from '../../utils/format';
+import { formatMonthlyAmount } from '../../utils/formatText';
 import { InfoSheet } from '../shared/InfoSheet';
 
 const DIVISOR_DECIMAL_COUNT = 6;
@@ -73,7 +74,7 @@ function MethodRow({ result, ...sheetProps }) {
         <View style={styles.line}>
           <AppText color="textSecondary">{caption}</AppText>
           <AppText color="textSecondary" isNumeric>
-            {t('common:period.perMonth', { amount: formatCurrency(result.monthly) })}
+            {formatMonthlyAmount(result.monthly)}
           </AppText>
         </View>
       </Touchable>

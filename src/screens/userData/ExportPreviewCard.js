@@ -7,7 +7,7 @@ import { NetWorthChart } from '../../components/charts';
 import { Card, Hint, Icon, ListRow, OptionSheet, SignalBadge } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { selectActiveScenario, selectHasDraftRetireAges, selectScenarios } from '../../store';
-import { describeScenario } from '../../utils/describeScenario';
+import { describeScenario, listScenarioOptions } from '../../utils/describeScenario';
 import { getNetWorthPoints } from '../../utils/netWorthPoints';
 import { DollarModeToggle } from '../shared/DollarModeToggle';
 
@@ -56,11 +56,7 @@ export function ExportPreviewCard({ report: { plan, projection, dollarMode }, on
       <OptionSheet
         isVisible={isChoosing}
         title={t('dashboard:picker.title')}
-        options={scenarios.map((scenario) => ({
-          value: scenario.id,
-          label: scenario.name,
-          description: describeScenario({ ...plan, scenario }),
-        }))}
+        options={listScenarioOptions(plan, scenarios)}
         selectedValue={id}
         onSelect={onSelectScenario}
         onClose={() => setIsChoosing(false)}

@@ -1,12 +1,13 @@
 import { lightColors } from '../../../constants/theme';
 import { TONES } from '../../../constants/tones';
-import { getKeyFigures, getTaxYears, isStateTaxEstimated } from '../../../engine';
+import { getKeyFigures, isStateTaxEstimated } from '../../../engine';
 import { i18n } from '../../../i18n';
 import { listScenarioRows } from '../../../utils/assumptionRows';
+import { describeTaxTables } from '../../../utils/describeTaxRules';
 import { listFigureRows } from '../../../utils/figureRows';
 import { formatLongDate, formatPercent } from '../../../utils/format';
 import { listHouseholdRows } from '../../../utils/snapshotRows';
-import { describeOutcome } from '../../../utils/trialText';
+import { describeTrialOutcome } from '../../../utils/trialText';
 import { createFileName } from './fileName';
 import { markup } from './markup';
 import { renderCurve } from './summaryCurve';
@@ -23,7 +24,7 @@ function listNames({ people }) {
 function renderHeader({ plan, projection, dollarMode, includesPrivate, today }, figures) {
   const names = listNames(plan);
   const tone = TONES[projection.signal];
-  const outcome = describeOutcome(
+  const outcome = describeTrialOutcome(
     { ...projection, endingBalance: figures.netWorthAtEnd },
     dollarMode,
   );
@@ -73,11 +74,10 @@ function renderFigures({ plan, dollarMode }, figures) {
 
 function describeTable(plan) {
   const names = listNames(plan);
-  const taxYears = getTaxYears(plan.household.stateCode);
   const sentences = [
     t('summary.tableNote'),
     names.second && t('withdrawals:table.ageOrder', names),
-    t(`settings:assumptions.${taxYears.state === null ? 'taxYear' : 'taxYearWithState'}`, taxYears),
+    describeTaxTables(plan.household.stateCode),
   ];
   return sentences.filter(Boolean).join(' ');
 }

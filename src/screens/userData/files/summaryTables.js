@@ -1,9 +1,9 @@
 import { sumBy } from '../../../engine/sumBy';
 import { i18n } from '../../../i18n';
-import { formatYearlyAmount, formatYesNo } from '../../../utils/assumptionRows';
-import { describePeriod, getDuration } from '../../../utils/cashFlowPeriod';
+import { describePeriod, formatCashFlowAmount } from '../../../utils/cashFlowPeriod';
 import { findAuthor, getShortName } from '../../../utils/describeScenario';
 import { formatCurrency, formatPercent, formatTableCurrency } from '../../../utils/format';
+import { formatYesNo } from '../../../utils/formatText';
 import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 import { createTableLayout } from '../../withdrawals/table/tableLayout';
 import { markup } from './markup';
@@ -75,13 +75,12 @@ export function renderAccounts(plan) {
 export function renderCashFlows(plan) {
   if (plan.cashFlows.length === 0) return markup`<p>${t('summary.noCashFlows')}</p>`;
   const rows = plan.cashFlows.map((cashFlow) => {
-    const formatAmount = getDuration(cashFlow) === 'once' ? formatCurrency : formatYearlyAmount;
     const cells = [
       cashFlow.name,
       t(`cashFlows:type.${cashFlow.type}`),
       getHolderName(plan, cashFlow),
       describePeriod(cashFlow),
-      formatAmount(cashFlow.annualAmount),
+      formatCashFlowAmount(cashFlow),
       formatYesNo(cashFlow.isInflationAdjusted),
     ];
     return renderRow(cells, 4);

@@ -1,4 +1,5 @@
 import { getMilestones } from '../../../engine';
+import { sumBy } from '../../../engine/sumBy';
 import { formatCurrency } from '../../../utils/format';
 import { convertAmount, YEAR_FIGURES } from '../../../utils/yearFigures';
 
@@ -47,6 +48,6 @@ export function createTableLayout({ plan, projection, dollarMode, fontScale }) {
     rows.push({ row, top });
     top += sizes.rowHeight;
   }
-  const columnsWidth = columns.reduce((sum, { width }) => sum + width, 0);
+  const columnsWidth = sumBy(columns, ({ width }) => width);
   return { ...sizes, columns, columnsWidth, rows, milestones, bodyHeight: top };
 }

@@ -162,7 +162,7 @@ describe('the signal', () => {
 
   test.each([
     [30000, 'Runs short', 'Shortfall'],
-    [100000, 'Tight', 'Missing for a green signal'],
+    [100000, 'Tight', 'Missing to be on track'],
     [200000, 'Tight', 'Beyond two years of spending'],
     [900000, 'On track', 'Beyond two years of spending'],
   ])('with $%d reads "%s" and ends in "%s"', (balance, figure, label) => {

@@ -4,8 +4,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import {
   AppText,
-  Card,
-  DividedList,
   EmptyState,
   FloatingActionButton,
   ListRow,
@@ -25,6 +23,7 @@ import {
 } from '../../store';
 import { formatCurrency } from '../../utils/format';
 import { AccountsIllustration } from '../shared/AccountsIllustration';
+import { RowCard } from '../shared/RowCard';
 import { sumBalances } from './accountGroups';
 import { AccountsPreview } from './AccountsPreview';
 import { OwnAccountCards } from './OwnAccountCards';
@@ -57,33 +56,31 @@ function RelatedLinks({ navigation, hasAccounts }) {
   const cashFlowCount = useSelector(selectCashFlows).length;
 
   return (
-    <Card padding="rows">
-      <DividedList>
+    <RowCard>
+      <ListRow
+        icon="swap-vertical"
+        title={t('links.cashFlows')}
+        subtitle={t('links.cashFlowsHint')}
+        value={cashFlowCount > 0 && String(cashFlowCount)}
+        onPress={() => navigation.navigate('CashFlows')}
+      />
+      {partner && hasAccounts && (
         <ListRow
-          icon="swap-vertical"
-          title={t('links.cashFlows')}
-          subtitle={t('links.cashFlowsHint')}
-          value={cashFlowCount > 0 && String(cashFlowCount)}
-          onPress={() => navigation.navigate('CashFlows')}
+          icon="eye-outline"
+          title={t('links.preview', names)}
+          subtitle={t('links.previewHint')}
+          onPress={() => dispatch(setPartnerPreview(true))}
         />
-        {partner && hasAccounts && (
-          <ListRow
-            icon="eye-outline"
-            title={t('links.preview', names)}
-            subtitle={t('links.previewHint')}
-            onPress={() => dispatch(setPartnerPreview(true))}
-          />
-        )}
-        {!isSharing && (
-          <ListRow
-            icon="account-plus-outline"
-            title={t('links.invite', names)}
-            subtitle={t('links.inviteHint')}
-            onPress={() => navigation.navigate('Partner')}
-          />
-        )}
-      </DividedList>
-    </Card>
+      )}
+      {!isSharing && (
+        <ListRow
+          icon="account-plus-outline"
+          title={t('links.invite', names)}
+          subtitle={t('links.inviteHint')}
+          onPress={() => navigation.navigate('Partner')}
+        />
+      )}
+    </RowCard>
   );
 }
 

@@ -22,7 +22,7 @@ export function AgeMapCards({ plan }) {
   const isNarrow = useNarrowLayout();
   const dollarMode = useSelector(selectDollarMode);
   const ages = useSelector(selectRetireAges);
-  const { axes, map, recenter } = useAgeMap(plan, ages);
+  const { axes, map, recenterMap } = useAgeMap(plan, ages);
   const { endYear, youngest } = createTimeline(plan);
 
   function describeAxis({ personId, ages: axisAges }) {
@@ -72,12 +72,12 @@ export function AgeMapCards({ plan }) {
         map={map}
         dollarMode={dollarMode}
       />
-      {recenter && (
+      {recenterMap && (
         <Button
           variant="tonal"
           icon="image-filter-center-focus"
           label={t('map.recenter')}
-          onPress={recenter}
+          onPress={recenterMap}
         />
       )}
     </>

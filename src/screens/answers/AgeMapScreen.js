@@ -5,6 +5,7 @@ import { EmptyState, Notice, Screen, Skeleton } from '../../components/common';
 import { listAdjustablePeople, RETIRE_AGE_RANGE } from '../../engine';
 import { usePreviewedPartner } from '../../hooks/usePreviewedPartner';
 import { selectActiveScenario, selectScenarioPlan, selectSharedScenarioPlan } from '../../store';
+import { AddAccountPrompt } from '../shared/AddAccountPrompt';
 import { PlanNotices } from '../shared/PlanNotices';
 import { AgeMapCards } from './AgeMapCards';
 
@@ -23,17 +24,18 @@ function AgeMapBody({ plan, previewedPartner, navigation }) {
     );
   }
   if (plan.accounts.length === 0) {
-    const action = {
-      label: t('map.emptyAction'),
-      icon: 'plus',
-      onPress: () => navigation.navigate('AccountEditor'),
-    };
-    return (
+    return previewedPartner ? (
       <EmptyState
         icon="view-grid-outline"
-        title={t(previewedPartner ? 'dashboard:preview.emptyTitle' : 'map.emptyTitle')}
-        message={t(previewedPartner ? 'dashboard:preview.emptyMessage' : 'map.emptyMessage')}
-        action={previewedPartner ? undefined : action}
+        title={t('dashboard:preview.emptyTitle')}
+        message={t('dashboard:preview.emptyMessage')}
+      />
+    ) : (
+      <AddAccountPrompt
+        icon="view-grid-outline"
+        title={t('map.emptyTitle')}
+        message={t('map.emptyMessage')}
+        actionLabel={t('map.emptyAction')}
       />
     );
   }

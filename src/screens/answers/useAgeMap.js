@@ -6,7 +6,7 @@ import { canExtendMap, isOnMap } from './ageMapCells';
 import { useSlicedResult } from './useSlicedResult';
 
 /**
- * Returns the `axes`, the `map` (null while it is calculated) and `recenter` (null unless it would
+ * Returns the `axes`, the `map` (null while it is calculated) and `recenterMap` (null unless it would
  * show more ages). The map keeps its center while `ages` move within it, so a tap recalculates
  * nothing and no cell moves under the finger.
  */
@@ -23,6 +23,6 @@ export function useAgeMap(savedPlan, ages) {
   return {
     axes,
     map: useSlicedResult(createAgeMap, plan),
-    recenter: canExtendMap(axes, centeredAxes, ages) ? () => setCenterAges(ages) : null,
+    recenterMap: canExtendMap(axes, centeredAxes, ages) ? () => setCenterAges(ages) : null,
   };
 }

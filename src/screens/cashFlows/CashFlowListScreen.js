@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import {
   Card,
-  DividedList,
   EmptyState,
   FloatingActionButton,
   Hint,
@@ -16,6 +15,7 @@ import { useCountLimit } from '../../hooks/useCountLimit';
 import { useViewer } from '../../hooks/useViewer';
 import { selectActiveProjection, selectCashFlows, selectCurrentPerson } from '../../store';
 import { getDirection } from '../../utils/cashFlowTypes';
+import { RowCard } from '../shared/RowCard';
 import { CashFlowRow, YearAxis } from './CashFlowRow';
 import { LifetimeTotals } from './LifetimeTotals';
 import { TEMPLATES } from './templates';
@@ -42,19 +42,17 @@ function DirectionCard({ direction, cashFlows, projection }) {
 
 function TemplateCard({ options, onSelect }) {
   return (
-    <Card padding="rows">
-      <DividedList>
-        {options.map(({ value, label, description, icon }) => (
-          <ListRow
-            key={value}
-            icon={icon}
-            title={label}
-            subtitle={description}
-            onPress={() => onSelect(value)}
-          />
-        ))}
-      </DividedList>
-    </Card>
+    <RowCard>
+      {options.map(({ value, label, description, icon }) => (
+        <ListRow
+          key={value}
+          icon={icon}
+          title={label}
+          subtitle={description}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </RowCard>
   );
 }
 

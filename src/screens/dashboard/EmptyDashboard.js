@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '../../components/common';
+import { Screen } from '../../components/common';
 import { AccountsIllustration } from '../shared/AccountsIllustration';
+import { AddAccountPrompt } from '../shared/AddAccountPrompt';
 import { PlanNotices } from '../shared/PlanNotices';
 import { HouseholdButton } from './HouseholdButton';
 import { SetupChecklist } from './SetupChecklist';
@@ -10,7 +10,6 @@ import { SetupChecklist } from './SetupChecklist';
 /** The Dashboard while the plan has no account. `name` is the user's. */
 export function EmptyDashboard({ name }) {
   const { t } = useTranslation('dashboard');
-  const navigation = useNavigation();
 
   return (
     <Screen
@@ -18,15 +17,11 @@ export function EmptyDashboard({ name }) {
       subtitle={t('empty.subtitle')}
       headerRight={<HouseholdButton />}
     >
-      <EmptyState
+      <AddAccountPrompt
         illustration={<AccountsIllustration />}
         title={t('empty.title')}
         message={t('empty.message')}
-        action={{
-          label: t('empty.action'),
-          icon: 'plus',
-          onPress: () => navigation.navigate('AccountEditor'),
-        }}
+        actionLabel={t('empty.action')}
       />
       <PlanNotices />
       <SetupChecklist />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Card, Hint, InsetPanel } from '../../components/common';
 import { useScenarioResult } from '../../hooks/useScenarioResult';
 import { useViewer } from '../../hooks/useViewer';
-import { ScenarioOutcome } from '../scenarios/ScenarioSummary';
 import { PartnerView } from '../shared/PartnerView';
+import { ScenarioOutcome } from '../shared/ScenarioOutcome';
 
 /** What the partner's copy of a decision on `scenarioId` would hold. */
 export function PartnerCopyCard({ scenarioId }) {

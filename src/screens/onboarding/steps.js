@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DividedList, ListRow } from '../../components/common';
+import { Card, ListRow } from '../../components/common';
 import { CurrencyField, StateField, SwitchField } from '../../components/forms';
 import {
   createDisclaimerSchema,
@@ -13,6 +13,7 @@ import {
   SalaryField,
 } from '../../components/person';
 import { SignOutRow } from '../auth/SignOutRow';
+import { RowCard } from '../shared/RowCard';
 import { DeleteUserRow } from '../userData/DeleteUserRow';
 import { createAboutYouSchema, createHouseholdSchema } from './onboardingForm';
 
@@ -25,18 +26,16 @@ function DisclaimerStep() {
   return (
     <>
       <Disclaimer />
-      <Card padding="rows">
-        <DividedList>
-          <ListRow
-            icon="email-heart-outline"
-            title={t('invitation.title')}
-            subtitle={t('invitation.subtitle')}
-            onPress={() => navigation.navigate('Join')}
-          />
-          <SignOutRow />
-          <DeleteUserRow />
-        </DividedList>
-      </Card>
+      <RowCard>
+        <ListRow
+          icon="email-heart-outline"
+          title={t('invitation.title')}
+          subtitle={t('invitation.subtitle')}
+          onPress={() => navigation.navigate('Join')}
+        />
+        <SignOutRow />
+        <DeleteUserRow />
+      </RowCard>
     </>
   );
 }

@@ -8,7 +8,6 @@ import {
   AppText,
   Button,
   Card,
-  DividedList,
   IconContainer,
   ListRow,
   Notice,
@@ -18,6 +17,7 @@ import { useAndroidBackButton } from '../../components/common/useAndroidBackButt
 import { useHaptics } from '../../components/theme/haptics';
 import { spacing } from '../../constants/theme';
 import { dismissSharingChange, selectCurrentPerson, selectOwnAccounts } from '../../store';
+import { RowCard } from '../shared/RowCard';
 import { CoupleAvatars } from './CoupleAvatars';
 import { createReviewParams, useReviewGroups } from './useReviewGroups';
 
@@ -70,24 +70,22 @@ export function JoinSuccess({ partner }) {
       {reviewGroup && (
         <Notice tone="warning" title={reviewGroup.title} message={reviewGroup.message} />
       )}
-      <Card padding="rows" title={getText('nextSteps')}>
-        <DividedList>
+      <RowCard title={getText('nextSteps')}>
+        <ListRow
+          icon="wallet-outline"
+          title={getText(accountStep)}
+          subtitle={getText(`${accountStep}Hint`)}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Accounts' })}
+        />
+        {person.ssPiaMonthly === 0 && (
           <ListRow
-            icon="wallet-outline"
-            title={getText(accountStep)}
-            subtitle={getText(`${accountStep}Hint`)}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Accounts' })}
+            icon="bank-outline"
+            title={getText('benefits')}
+            subtitle={getText('benefitsHint')}
+            onPress={() => navigation.navigate('Benefits', { personId: person.id })}
           />
-          {person.ssPiaMonthly === 0 && (
-            <ListRow
-              icon="bank-outline"
-              title={getText('benefits')}
-              subtitle={getText('benefitsHint')}
-              onPress={() => navigation.navigate('Benefits', { personId: person.id })}
-            />
-          )}
-        </DividedList>
-      </Card>
+        )}
+      </RowCard>
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { AppText, Card, DividedList, Hint, ListRow } from '../../components/common';
+import { AppText, Card, Hint, ListRow } from '../../components/common';
 import { useArticleLink } from '../../hooks/useArticleLink';
 import { selectCurrentInvite } from '../../store';
+import { RowCard } from '../shared/RowCard';
 import { InviteStatusBadge } from './InviteStatusBadge';
 import { ReviewNotice } from './ReviewNotice';
 import { RevokeButton } from './RevokeButton';
@@ -41,12 +42,10 @@ export function SharingSections({ partner }) {
       <ReviewNotice />
       <SharingTerms title={t('terms.sharingTitle')} />
       <SharedAccountsCard title={t('accounts.sharingTitle', { name })} />
-      <Card padding="rows">
-        <DividedList>
-          <ArticleRow articleId="visibility" />
-          <ArticleRow articleId="endSharing" />
-        </DividedList>
-      </Card>
+      <RowCard>
+        <ArticleRow articleId="visibility" />
+        <ArticleRow articleId="endSharing" />
+      </RowCard>
       {invite && (
         <RevokeButton inviteId={invite.id} call={revokeCall} keyPrefix="end" name={name}>
           {Object.entries(ICON_BY_CONSEQUENCE).map(([consequence, icon]) => (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, DividedList, ListRow } from '../../components/common';
+import { ListRow } from '../../components/common';
+import { RowCard } from '../shared/RowCard';
 
 const TERM_ICONS = {
   plan: 'account-multiple-outline',
@@ -13,18 +14,16 @@ export function TopicCard({ title, keyPrefix, iconByTopic, values }) {
   const { t } = useTranslation('partner', { keyPrefix });
 
   return (
-    <Card padding="rows" title={title}>
-      <DividedList>
-        {Object.entries(iconByTopic).map(([topic, icon]) => (
-          <ListRow
-            key={topic}
-            icon={icon}
-            title={t(`${topic}.title`, values)}
-            subtitle={t(`${topic}.body`, values)}
-          />
-        ))}
-      </DividedList>
-    </Card>
+    <RowCard title={title}>
+      {Object.entries(iconByTopic).map(([topic, icon]) => (
+        <ListRow
+          key={topic}
+          icon={icon}
+          title={t(`${topic}.title`, values)}
+          subtitle={t(`${topic}.body`, values)}
+        />
+      ))}
+    </RowCard>
   );
 }
 

@@ -12,6 +12,7 @@ import { listDifferingRows, listScenarioRows } from '../../utils/assumptionRows'
 import { listFigureRows } from '../../utils/figureRows';
 import { getNetWorthPoints } from '../../utils/netWorthPoints';
 import { useExplanation } from '../explanations/useExplanation';
+import { AddAccountPrompt } from '../shared/AddAccountPrompt';
 import { ComparisonTable } from '../shared/ComparisonTable';
 import { DollarModeToggle } from '../shared/DollarModeToggle';
 import { PlanNotices } from '../shared/PlanNotices';
@@ -107,15 +108,11 @@ export function CompareScreen({ navigation, route }) {
   if (first.plan.accounts.length === 0) {
     return (
       <Screen {...screenProps}>
-        <EmptyState
+        <AddAccountPrompt
           icon="wallet-plus-outline"
           title={t('noAccounts.title')}
           message={t('noAccounts.message')}
-          action={{
-            label: t('noAccounts.action'),
-            icon: 'plus',
-            onPress: () => navigation.navigate('AccountEditor'),
-          }}
+          actionLabel={t('noAccounts.action')}
         />
       </Screen>
     );

@@ -12,10 +12,10 @@ export function PartnerScenario({ result, onDuplicated, onClose }) {
   const { t } = useTranslation('scenarios');
   const { names } = useViewer();
   const { scenario } = result.plan;
-  const { duplicate } = useScenarioActions(scenario);
+  const { copyScenario } = useScenarioActions(scenario);
 
   function editCopy() {
-    const { id } = duplicate();
+    const { id } = copyScenario();
     if (id) onDuplicated(id);
   }
 

@@ -56,13 +56,13 @@ function useMenuOptions({ isOwn, isBaseline }, isActive) {
 /** The overlays of one scenario. `step` is `menu`, `rename` or `delete`; `onStep` changes it. */
 export function ScenarioMenu({ scenario, isActive, step, onStep, onClose }) {
   const navigation = useNavigation();
-  const { activate, duplicate, setBaseline, rename, remove } = useScenarioActions(scenario);
+  const actions = useScenarioActions(scenario);
   const options = useMenuOptions(scenario, isActive);
   const openRoute = (name) => navigation.navigate(name, { scenarioId: scenario.id });
   const handlers = {
-    activate,
-    duplicate,
-    setBaseline,
+    activate: actions.activateScenario,
+    duplicate: actions.copyScenario,
+    setBaseline: actions.setBaseline,
     edit: () => openRoute('ScenarioEditor'),
     view: () => openRoute('ScenarioEditor'),
     compare: () => openRoute('Compare'),
@@ -73,10 +73,10 @@ export function ScenarioMenu({ scenario, isActive, step, onStep, onClose }) {
   };
 
   if (step === 'rename') {
-    return <RenameSheet name={scenario.name} onRename={rename} onClose={onClose} />;
+    return <RenameSheet name={scenario.name} onRename={actions.renameScenario} onClose={onClose} />;
   }
   if (step === 'delete') {
-    return <DeletePrompt scenario={scenario} onDelete={remove} onClose={onClose} />;
+    return <DeletePrompt scenario={scenario} onDelete={actions.removeScenario} onClose={onClose} />;
   }
   return (
     <OptionSheet

@@ -2,29 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Sparkline } from '../../components/charts';
-import { AppText, SignalBadge } from '../../components/common';
+import { AppText } from '../../components/common';
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { useStackedLayout } from '../../components/theme/useStackedLayout';
 import { spacing } from '../../constants/theme';
 import { selectDollarMode } from '../../store';
-import { describeOutcome, describeScenario } from '../../utils/describeScenario';
+import { describeScenario } from '../../utils/describeScenario';
 import { getNetWorthPoints } from '../../utils/netWorthPoints';
+import { ScenarioOutcome } from '../shared/ScenarioOutcome';
 
 const SPARKLINE_WIDTHS = { regular: 100, narrow: 64 };
-
-/** The signal of `figures`, followed by the ending balance or the year that the money runs out. */
-export function ScenarioOutcome({ figures }) {
-  const dollarMode = useSelector(selectDollarMode);
-
-  return (
-    <View style={styles.outcome}>
-      <SignalBadge signal={figures.signal} />
-      <AppText variant="bodyStrong" isNumeric>
-        {describeOutcome(figures, dollarMode)}
-      </AppText>
-    </View>
-  );
-}
 
 /** Ages, spending, outcome and sparkline. A plan without accounts has only the first two. */
 export function ScenarioSummary({ plan, projection, figures }) {
@@ -54,11 +41,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
   text: { gap: spacing.sm },
-  outcome: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
 });

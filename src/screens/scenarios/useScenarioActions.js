@@ -35,11 +35,11 @@ export function useScenarioActions(scenario) {
   }
 
   return {
-    activate: () => runAction(setActiveScenario(id), 'activated'),
+    activateScenario: () => runAction(setActiveScenario(id), 'activated'),
     setBaseline: () => runAction(setBaselineScenario(id), 'baselineSet'),
-    rename: (name) => runAction(updateScenario({ id, name }), 'renamed', name),
-    remove: () => runAction(deleteScenario(id), 'deleted'),
-    duplicate() {
+    renameScenario: (name) => runAction(updateScenario({ id, name }), 'renamed', name),
+    removeScenario: () => runAction(deleteScenario(id), 'deleted'),
+    copyScenario() {
       const name = getScenarioCopyName(scenario.name);
       return runAction(duplicateScenario({ id, name }), 'duplicated', name);
     },

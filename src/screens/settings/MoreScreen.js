@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText, ListRow, Screen, SectionHeader, SegmentedControl } from '../../components/common';
-import { SwitchIndicator } from '../../components/forms';
 import {
   selectIsHapticsEnabled,
   selectThemeMode,
@@ -11,6 +10,7 @@ import {
 } from '../../store';
 import { SignOutRow } from '../auth/SignOutRow';
 import { RowCard } from '../shared/RowCard';
+import { SwitchRow } from '../shared/SwitchRow';
 import { HouseholdCard } from './HouseholdCard';
 import { PlanLinks } from './PlanLinks';
 import { ProfileLinks } from './ProfileLinks';
@@ -46,13 +46,10 @@ export function MoreScreen({ navigation }) {
             />
           }
         />
-        <ListRow
-          role="switch"
-          aria-checked={isHapticsEnabled}
+        <SwitchRow
+          isOn={isHapticsEnabled}
           icon="vibrate"
           title={t('more.haptics')}
-          trailing={<SwitchIndicator isOn={isHapticsEnabled} />}
-          hasChevron={false}
           onPress={() => dispatch(setHapticsEnabled(!isHapticsEnabled))}
         />
         <ListRow

@@ -32,5 +32,7 @@ export function PersonGate({ personId, Editor }) {
     );
   }
   if (access === 'readOnly') return <PersonSummaryScreen person={person} today={today} />;
-  return <Editor key={person.id} {...{ person, scenario, access, today }} />;
+  return (
+    <Editor key={person.id} person={person} scenario={scenario} access={access} today={today} />
+  );
 }

@@ -148,7 +148,14 @@ export function ComparisonTable({ columns, rows, hasDifference = false, onExplai
 
   return (
     <DividedList inset={0}>
-      {!isStacked && <TableHeading {...{ columns, hasDifference, isLabelAbove, labelStyle }} />}
+      {!isStacked && (
+        <TableHeading
+          columns={columns}
+          hasDifference={hasDifference}
+          isLabelAbove={isLabelAbove}
+          labelStyle={labelStyle}
+        />
+      )}
       {rows.map(isStacked ? renderStackedRow : renderRow)}
     </DividedList>
   );

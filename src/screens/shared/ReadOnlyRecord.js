@@ -1,17 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  DividedList,
-  IconContainer,
-  KeyValueRow,
-  Metric,
-  Notice,
-  Screen,
-} from '../../components/common';
+import { Card, IconContainer, KeyValueRow, Metric, Notice, Screen } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../utils/format';
+import { RowCard } from './RowCard';
 
 /**
  * A screen that shows `record` of the person `owner`. `metric` is the props of a `Metric`, and each
@@ -29,15 +22,13 @@ export function ReadOnlyRecord({ record, owner, icon, metric, rows, onBack }) {
           <IconContainer name={icon} tone={owner.role} size={52} />
         </View>
       </Card>
-      <Card padding="rows">
-        <DividedList inset={0}>
-          {rows.filter(Boolean).map((row) => (
-            <View key={row.label} style={styles.row}>
-              <KeyValueRow {...row} />
-            </View>
-          ))}
-        </DividedList>
-      </Card>
+      <RowCard inset={0}>
+        {rows.filter(Boolean).map((row) => (
+          <View key={row.label} style={styles.row}>
+            <KeyValueRow {...row} />
+          </View>
+        ))}
+      </RowCard>
       <Notice
         icon="lock-outline"
         title={t('detail.readOnly', { name })}

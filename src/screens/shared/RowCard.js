@@ -1,9 +1,10 @@
 import { Card, DividedList } from '../../components/common';
 
-export function RowCard({ children }) {
+/** A `Card` of rows with dividers, which start at `inset`. Other props go to `Card`. */
+export function RowCard({ inset, children, ...cardProps }) {
   return (
-    <Card padding="rows">
-      <DividedList>{children}</DividedList>
+    <Card padding="rows" {...cardProps}>
+      <DividedList inset={inset}>{children}</DividedList>
     </Card>
   );
 }

@@ -105,7 +105,11 @@ function BreakEvenComparison({ plan, peopleById, options }) {
 /** Compares two claim ages of one person. Renders nothing when nobody has a choice left. */
 export function BreakEvenCard({ plan, peopleById }) {
   const options = listBreakEvenOptions(plan);
-  return options.length > 0 && <BreakEvenComparison {...{ plan, peopleById, options }} />;
+  return (
+    options.length > 0 && (
+      <BreakEvenComparison plan={plan} peopleById={peopleById} options={options} />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { formatMonthlyAmount } from '../../utils/formatText';
 import { MATRIX_FONT_SCALE, MatrixCell } from './MatrixCell';
-import { useIsNarrow } from './useIsNarrow';
+import { useCompactMatrix } from './useCompactMatrix';
 
 function AxisHeading({ axis, option, person, style }) {
   const { t } = useTranslation('socialSecurity');
@@ -43,7 +43,7 @@ function AxisHeading({ axis, option, person, style }) {
 export function ClaimingAgeMatrix({ matrix, peopleById, onSelect }) {
   const { t } = useTranslation('socialSecurity');
   const isStacked = useStackedLayout();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useCompactMatrix();
   const { rowAxis, columnAxis, rows } = matrix;
   const gap = isNarrow ? spacing.xs : 6;
   const rowHeadingStyle = isNarrow ? styles.narrowRowHeading : styles.rowHeading;
@@ -51,14 +51,19 @@ export function ClaimingAgeMatrix({ matrix, peopleById, onSelect }) {
   const renderCell = (cell) => (
     <MatrixCell
       key={Object.values(cell.claimAges).join()}
-      {...{ cell, peopleById, isStacked, isNarrow }}
+      cell={cell}
+      peopleById={peopleById}
+      isStacked={isStacked}
+      isNarrow={isNarrow}
       onPress={() => !cell.isSelected && onSelect(cell.claimAges)}
     />
   );
   const renderHeading = (axis, option, style) => (
     <AxisHeading
       key={option.claimAge}
-      {...{ axis, option, style }}
+      axis={axis}
+      option={option}
+      style={style}
       person={peopleById[axis.personId]}
     />
   );

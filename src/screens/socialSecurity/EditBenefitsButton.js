@@ -8,7 +8,7 @@ import { Button, OptionSheet, PersonAvatar, StatusBadge } from '../../components
 import { spacing } from '../../constants/theme';
 import { selectPeople, selectUid } from '../../store';
 import { formatCurrency } from '../../utils/format';
-import { useIsNarrow } from './useIsNarrow';
+import { useCompactMatrix } from './useCompactMatrix';
 
 /** Opens the Benefits editor; in a household of two it first asks for the person. */
 export function EditBenefitsButton() {
@@ -16,7 +16,7 @@ export function EditBenefitsButton() {
   const navigation = useNavigation();
   const people = useSelector(selectPeople);
   const uid = useSelector(selectUid);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useCompactMatrix();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openEditor = (personId) => navigation.navigate('Benefits', { personId });
 

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, DividedList, KeyValueRow } from '../../components/common';
+import { AppText, KeyValueRow } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { MONTHS_PER_YEAR } from '../../engine/dates';
 import { formatCurrency } from '../../utils/format';
+import { RowCard } from '../shared/RowCard';
 
 function YearRow({ gapYear, people }) {
   const { t } = useTranslation('tools');
@@ -43,17 +44,15 @@ export function HealthGapYears({ years, people }) {
   const { t } = useTranslation('tools');
 
   return (
-    <Card
-      padding="rows"
+    <RowCard
+      inset={0}
       title={t('healthGap.years.title')}
       headerRight={t('healthGap.years.caption')}
     >
-      <DividedList inset={0}>
-        {years.map((gapYear) => (
-          <YearRow key={gapYear.year} gapYear={gapYear} people={people} />
-        ))}
-      </DividedList>
-    </Card>
+      {years.map((gapYear) => (
+        <YearRow key={gapYear.year} gapYear={gapYear} people={people} />
+      ))}
+    </RowCard>
   );
 }
 

@@ -1,17 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import {
-  AppText,
-  Card,
-  DividedList,
-  ListRow,
-  Screen,
-  SectionHeader,
-} from '../../components/common';
+import { AppText, ListRow, Screen, SectionHeader } from '../../components/common';
 import { estimateHealthGap, getHealthGapDefaults, getQcdEligibility } from '../../engine';
 import { selectActivePlan, selectActiveProjection, selectToday } from '../../store';
 import { formatCompactCurrency } from '../../utils/format';
+import { RowCard } from '../shared/RowCard';
 import { CatchUpCard } from './CatchUpCard';
 
 function describeHealthGap(plan, projection, t) {
@@ -50,31 +44,29 @@ export function ToolsScreen({ navigation }) {
     <Screen title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack}>
       <CatchUpCard people={plan.people} />
       <SectionHeader title={t('calculators')} />
-      <Card padding="rows">
-        <DividedList>
-          <CalculatorRow
-            icon="timer-lock-open-outline"
-            title={t('sepp.rowTitle')}
-            subtitle={t('sepp.rowSubtitle')}
-            teaser={t('sepp.teaser')}
-            onPress={() => navigation.navigate('Sepp')}
-          />
-          <CalculatorRow
-            icon="heart-pulse"
-            title={t('healthGap.title')}
-            subtitle={t('healthGap.subtitle')}
-            teaser={describeHealthGap(plan, projection, t)}
-            onPress={() => navigation.navigate('HealthGap')}
-          />
-          <CalculatorRow
-            icon="hand-heart-outline"
-            title={t('qcd.rowTitle')}
-            subtitle={t('qcd.rowSubtitle')}
-            teaser={describeQcdStart(plan.people, today, t)}
-            onPress={() => navigation.navigate('Qcd')}
-          />
-        </DividedList>
-      </Card>
+      <RowCard>
+        <CalculatorRow
+          icon="timer-lock-open-outline"
+          title={t('sepp.rowTitle')}
+          subtitle={t('sepp.rowSubtitle')}
+          teaser={t('sepp.teaser')}
+          onPress={() => navigation.navigate('Sepp')}
+        />
+        <CalculatorRow
+          icon="heart-pulse"
+          title={t('healthGap.title')}
+          subtitle={t('healthGap.subtitle')}
+          teaser={describeHealthGap(plan, projection, t)}
+          onPress={() => navigation.navigate('HealthGap')}
+        />
+        <CalculatorRow
+          icon="hand-heart-outline"
+          title={t('qcd.rowTitle')}
+          subtitle={t('qcd.rowSubtitle')}
+          teaser={describeQcdStart(plan.people, today, t)}
+          onPress={() => navigation.navigate('Qcd')}
+        />
+      </RowCard>
     </Screen>
   );
 }

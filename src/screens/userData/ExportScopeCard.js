@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Card, Hint, ListRow, Notice } from '../../components/common';
-import { SwitchIndicator } from '../../components/forms';
+import { Card, Hint, Notice } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { selectPartnerPerson } from '../../store';
+import { SwitchRow } from '../shared/SwitchRow';
 
 /** Says whose view the files hold. `onChange(includesPrivate)` is absent if nothing is private. */
 export function ExportScopeCard({ includesPrivate, isEmpty, onChange }) {
@@ -19,13 +19,10 @@ export function ExportScopeCard({ includesPrivate, isEmpty, onChange }) {
     <Card style={[styles.card, onChange && styles.switchCard]}>
       {onChange ? (
         <>
-          <ListRow
-            role="switch"
-            aria-checked={includesPrivate}
+          <SwitchRow
+            isOn={includesPrivate}
             icon={includesPrivate ? 'lock-open-variant-outline' : 'lock-outline'}
             title={t('export.scope.switch')}
-            trailing={<SwitchIndicator isOn={includesPrivate} />}
-            hasChevron={false}
             onPress={() => onChange(!includesPrivate)}
           />
           {includesPrivate ? (

@@ -11,6 +11,7 @@ import {
   selectPlanInputs,
   selectToday,
 } from '../../store';
+import { AddAccountPrompt } from '../shared/AddAccountPrompt';
 import { ExportPreviewCard } from './ExportPreviewCard';
 import { ExportScopeCard } from './ExportScopeCard';
 import { createAnnualTableFile } from './files/annualTableFile';
@@ -91,15 +92,11 @@ export function ExportScreen({ navigation, route }) {
           navigation={navigation}
         />
       ) : (
-        <EmptyState
+        <AddAccountPrompt
           icon="file-document-outline"
           title={t('export.emptyTitle')}
           message={t('export.emptyMessage')}
-          action={{
-            label: t('withdrawals:empty.action'),
-            icon: 'plus',
-            onPress: () => navigation.navigate('AccountEditor'),
-          }}
+          actionLabel={t('withdrawals:empty.action')}
         />
       )}
     </Screen>

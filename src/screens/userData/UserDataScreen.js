@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { Card, DividedList, ListRow, Screen, SectionHeader } from '../../components/common';
+import { ListRow, Screen, SectionHeader } from '../../components/common';
 import { useArticleLink } from '../../hooks/useArticleLink';
 import { RowCard } from '../shared/RowCard';
 import { DeleteUserRow } from './DeleteUserRow';
@@ -25,18 +25,16 @@ export function UserDataScreen({ navigation }) {
 
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
-      <Card padding="rows" title={t('storage.title')} onInfoPress={article.onPress}>
-        <DividedList>
-          {Object.entries(STORAGE_ICONS).map(([key, icon]) => (
-            <ListRow
-              key={key}
-              icon={icon}
-              title={t(`storage.${key}.title`)}
-              subtitle={t(`storage.${key}.body`)}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <RowCard title={t('storage.title')} onInfoPress={article.onPress}>
+        {Object.entries(STORAGE_ICONS).map(([key, icon]) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`storage.${key}.title`)}
+            subtitle={t(`storage.${key}.body`)}
+          />
+        ))}
+      </RowCard>
       <SectionHeader title={t('copies.title')} />
       <RowCard>
         <ListRow

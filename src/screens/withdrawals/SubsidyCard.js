@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Card, DividedList, KeyValueRow, ListRow } from '../../components/common';
-import { SwitchIndicator } from '../../components/forms/SwitchIndicator';
+import { KeyValueRow } from '../../components/common';
 import { selectDollarMode } from '../../store';
 import { formatCompactCurrency } from '../../utils/format';
+import { RowCard } from '../shared/RowCard';
+import { SwitchRow } from '../shared/SwitchRow';
 import { useStrategyActions } from './useStrategyActions';
 
 /** The "Keep the subsidy" option. It shows while it is on, or would matter to some strategy. */
@@ -22,31 +23,26 @@ export function SubsidyCard({ comparison: { results, active }, onExplain }) {
   });
 
   return (
-    <Card padding="rows">
-      <DividedList inset={0}>
-        <ListRow
-          role="switch"
-          label={t('subsidy.title')}
-          accessibilityHint={description}
-          aria-checked={keepsSubsidy}
-          title={t('subsidy.title')}
-          subtitle={description}
-          trailing={<SwitchIndicator isOn={keepsSubsidy} />}
-          hasChevron={false}
-          onPress={toggleSubsidy}
+    <RowCard inset={0}>
+      <SwitchRow
+        isOn={keepsSubsidy}
+        label={t('subsidy.title')}
+        accessibilityHint={description}
+        title={t('subsidy.title')}
+        subtitle={description}
+        onPress={toggleSubsidy}
+      />
+      {affectedResults.map(({ strategy, subsidyAtStake }) => (
+        <KeyValueRow
+          key={strategy}
+          label={t(keepsSubsidy ? 'subsidy.kept' : 'subsidy.atStake', {
+            strategy: t(`strategies.names.${strategy}`),
+          })}
+          value={formatCompactCurrency(subsidyAtStake[dollarMode])}
+          valueColor={keepsSubsidy ? 'signalGreen' : 'signalYellow'}
+          onPress={() => onExplain({ figure: 'subsidyAtStake', source: strategy })}
         />
-        {affectedResults.map(({ strategy, subsidyAtStake }) => (
-          <KeyValueRow
-            key={strategy}
-            label={t(keepsSubsidy ? 'subsidy.kept' : 'subsidy.atStake', {
-              strategy: t(`strategies.names.${strategy}`),
-            })}
-            value={formatCompactCurrency(subsidyAtStake[dollarMode])}
-            valueColor={keepsSubsidy ? 'signalGreen' : 'signalYellow'}
-            onPress={() => onExplain({ figure: 'subsidyAtStake', source: strategy })}
-          />
-        ))}
-      </DividedList>
-    </Card>
+      ))}
+    </RowCard>
   );
 }

@@ -56,7 +56,13 @@ export function TableBody({ table, scrollOffset, top = 0, onExplain }) {
         contentContainerStyle={[styles.columns, { width: layout.columnsWidth }]}
       >
         {rows.map((item) => (
-          <AmountRow key={item.row.year} {...item} {...{ layout, dollarMode, onExplain }} />
+          <AmountRow
+            key={item.row.year}
+            {...item}
+            layout={layout}
+            dollarMode={dollarMode}
+            onExplain={onExplain}
+          />
         ))}
       </Animated.ScrollView>
       {layout.milestones.filter(isMounted).map((milestone) => (

@@ -30,8 +30,18 @@ function getPalette(variant, { colors, isDark }) {
 /**
  * Radio group named `label`, with `options` of `{ value, label }`. `variant` is `surface` (36 pt,
  * sized by its labels), `field` (44 pt, full width) or `gradient` (44 pt, full width, in a header).
+ * `isWide` lets a `surface` control fill a column. Never set it in a row: on a phone, unlike in a
+ * browser, children that grow make their parent take the row's full width.
  */
-export function SegmentedControl({ label, options, value, onChange, variant = 'surface', style }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  variant = 'surface',
+  isWide,
+  style,
+}) {
   const palette = getPalette(variant, useAppTheme());
   const haptics = useHaptics();
   const isCompact = variant === 'surface';
@@ -67,7 +77,11 @@ export function SegmentedControl({ label, options, value, onChange, variant = 's
             aria-checked={isSelected}
             feedback="fade"
             onPress={() => selectOption(option.value)}
-            style={[styles.segment, !isCompact && styles.equalSegment]}
+            style={[
+              styles.segment,
+              isWide && styles.wideSegment,
+              !isCompact && styles.equalSegment,
+            ]}
           >
             <Animated.View
               style={[
@@ -96,13 +110,13 @@ const styles = StyleSheet.create({
   control: { flexDirection: 'row', maxWidth: '100%', paddingHorizontal: TRACK_PADDING },
   track: { position: 'absolute', left: 0, right: 0, borderRadius: radii.field },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: 10,
   },
-  equalSegment: { flexBasis: 0, paddingHorizontal: spacing.xs },
+  wideSegment: { flexGrow: 1 },
+  equalSegment: { flexGrow: 1, flexBasis: 0, paddingHorizontal: spacing.xs },
   thumb: {
     ...shadows.control,
     position: 'absolute',

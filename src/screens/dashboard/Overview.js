@@ -53,7 +53,7 @@ export function Overview({ header, baselineProjection, onExplain, onOpenNotices,
         markerRoles={markers.map(({ role }) => role)}
         onExplain={onExplain}
       />
-      {isToggleBelow && <DollarModeToggle />}
+      {isToggleBelow && <DollarModeToggle isWide />}
       <CurveNotices onPress={onOpenNotices} />
     </View>
   );

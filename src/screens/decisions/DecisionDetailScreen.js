@@ -69,6 +69,7 @@ function DecisionDetail({ decision }) {
       </Card>
       {hasTwoCopies && (
         <SegmentedControl
+          isWide
           label={t('detail.copy')}
           options={['ownCopy', 'sharedCopy'].map((value) => ({
             value,

@@ -77,7 +77,7 @@ function Comparison({ first, second, onSelectFirst, onSelectSecond }) {
           <ComparisonTable columns={columns} rows={differences} />
         </Card>
       )}
-      <DollarModeToggle />
+      <DollarModeToggle isWide />
       <PlanNotices />
       {explanationSheet}
     </>

@@ -8,7 +8,7 @@ import { selectDollarMode, setDollarMode } from '../../store';
 const DOLLAR_MODES = ['today', 'future'];
 
 /** Switches the whole app between today's and future dollars. */
-export const DollarModeToggle = memo(function DollarModeToggle({ style }) {
+export const DollarModeToggle = memo(function DollarModeToggle({ isWide }) {
   const { t } = useTranslation('dashboard');
   const dispatch = useDispatch();
 
@@ -18,7 +18,7 @@ export const DollarModeToggle = memo(function DollarModeToggle({ style }) {
       options={DOLLAR_MODES.map((value) => ({ value, label: t(`dollars.option.${value}`) }))}
       value={useSelector(selectDollarMode)}
       onChange={(mode) => dispatch(setDollarMode(mode))}
-      style={style}
+      isWide={isWide}
     />
   );
 });

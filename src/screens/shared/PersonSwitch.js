@@ -4,5 +4,5 @@ import { SegmentedControl } from '../../components/common';
 export function PersonSwitch({ people, personId, ...controlProps }) {
   if (people.length < 2) return null;
   const options = people.map(({ id, displayLabel }) => ({ value: id, label: displayLabel }));
-  return <SegmentedControl options={options} value={personId} {...controlProps} />;
+  return <SegmentedControl isWide options={options} value={personId} {...controlProps} />;
 }

@@ -85,6 +85,7 @@ function BreakEvenComparison({ plan, peopleById, options }) {
         />
         {agePairs.length > 1 && (
           <SegmentedControl
+            isWide
             label={t('breakEven.agesLabel')}
             options={agePairs.map((pair, index) => ({
               value: index,

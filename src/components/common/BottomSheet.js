@@ -21,6 +21,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useAndroidBackButton } from './useAndroidBackButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -52,6 +53,7 @@ function SheetPanel({ title, heading, header, footer, isScrollable = true, onClo
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(onClose);
   useAndroidBackButton(onClose);
+  useAnnouncement(title);
 
   return (
     <KeyboardAvoidingView

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const NOTICE_TONES = {
   info: { ...TONES.primary, icon: 'information-outline' },
@@ -24,12 +25,14 @@ export function Notice({ tone = 'info', title, message, icon, action, onDismiss,
   const { t } = useTranslation('common');
   const { color, container, role, icon: defaultIcon } = NOTICE_TONES[tone];
   const backgroundColor = useColor(container);
+  const isAlert = role === 'alert';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.notice, { backgroundColor }, style]}>
       <Icon name={icon ?? defaultIcon} size={22} color={color} />
       <View style={styles.body}>
-        <View accessible role={role}>
+        <View accessible role={role} aria-live={isAlert ? 'polite' : undefined}>
           {Boolean(title) && <AppText variant="bodyStrong">{title}</AppText>}
           {Boolean(message) && (
             <AppText color={title && tone === 'info' ? 'textSecondary' : 'text'}>{message}</AppText>

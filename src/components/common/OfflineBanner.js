@@ -5,6 +5,7 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { useColor } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -13,6 +14,7 @@ export function OfflineBanner({ pendingCount = 0 }) {
   const { t } = useTranslation('common');
   const backgroundColor = useColor('inverseSurface');
   const textProps = { color: 'onInverseSurface', maxFontSizeMultiplier: MAX_FONT_SCALE };
+  useAnnouncement(t('offline.message'));
 
   return (
     <View accessible role="status" aria-live="polite" style={[styles.banner, { backgroundColor }]}>

@@ -6,6 +6,7 @@ import { Snackbar } from 'react-native-paper';
 import { radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { OverlayHost } from './Overlay';
+import { announceOnIos } from './useAnnouncement';
 
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
@@ -26,8 +27,10 @@ export function useSnackbar() {
 export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
   const [api] = useState(() => ({
-    showSnackbar: (message, action) =>
-      setSnackbar((previous) => ({ message, action, key: (previous?.key ?? 0) + 1 })),
+    showSnackbar(message, action) {
+      setSnackbar((previous) => ({ message, action, key: (previous?.key ?? 0) + 1 }));
+      announceOnIos(message);
+    },
   }));
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import { AppText, Icon, Touchable } from '../common';
+import { announceOnIos } from '../common/useAnnouncement';
 import { useHaptics } from '../theme/haptics';
 import { useAppTheme } from '../theme/useAppTheme';
 
@@ -24,8 +25,10 @@ export function Stepper({ label, value, min, max, caption, color = 'primary', on
   const haptics = useHaptics();
 
   function changeBy(step) {
+    const nextValue = Math.min(max, Math.max(min, value + step));
     haptics.playSelection();
-    onChange(Math.min(max, Math.max(min, value + step)));
+    onChange(nextValue);
+    announceOnIos(String(nextValue));
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../components/common';
 import { useAppTheme } from '../components/theme/useAppTheme';
@@ -12,6 +12,14 @@ const TAB_ICONS = {
   Income: { active: 'cash-multiple', inactive: 'cash-multiple' },
   More: { active: 'dots-horizontal-circle', inactive: 'dots-horizontal-circle-outline' },
 };
+
+// iOS has no trait for `tablist` or `tab`; it presents the children of a `tabbar` as tabs.
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+// The labels may enter the margin of the iOS home indicator, but not Android's navigation bar.
+const INSET_OFFSET = Platform.OS === 'android' ? spacing.xs : -spacing.xs;
 
 function Tab({ name, isSelected, onPress }) {
   const { t } = useTranslation('common');
@@ -56,11 +64,11 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       style={[
         styles.bar,
         {
-          paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.sm),
+          paddingBottom: Math.max(insets.bottom + INSET_OFFSET, spacing.sm),
           backgroundColor: colors.surface,
           borderTopColor: colors.divider,
         },

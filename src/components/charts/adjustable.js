@@ -12,6 +12,11 @@ export function createHorizontalPan() {
     .failOffsetY([-FAILURE_DISTANCE, FAILURE_DISTANCE]);
 }
 
+/** Creates a tap gesture that fails on movement. Without a limit, a quick swipe counts as a tap. */
+export function createStationaryTap() {
+  return Gesture.Tap().maxDistance(FAILURE_DISTANCE);
+}
+
 /** Returns View props that let a screen reader step `value` by 1 from `minimum` to `maximum`. */
 export function getAdjustableProps({ label, value, valueText, minimum, maximum, onChange }) {
   return {

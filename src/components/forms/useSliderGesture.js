@@ -4,7 +4,7 @@ import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations, sizes } from '../../constants/theme';
-import { createHorizontalPan } from '../charts/adjustable';
+import { createHorizontalPan, createStationaryTap } from '../charts/adjustable';
 
 export const SLIDER_AGES = { min: 50, max: 75 };
 
@@ -68,7 +68,7 @@ export function useSliderGesture({ value, minimumAge, width, onStep, onEnd, test
         'worklet';
         scheduleOnRN(endSliding, reportedAge.get());
       });
-    const tap = Gesture.Tap()
+    const tap = createStationaryTap()
       .withTestId(`${testID}-tap`)
       .enabled(isEnabled)
       .onStart(({ x }) => {

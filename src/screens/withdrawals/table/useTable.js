@@ -12,13 +12,24 @@ import { useMeasuredWidth } from '../../../components/charts/useMeasuredWidth';
 import { selectDollarMode } from '../../../store';
 import { createTableLayout } from './tableLayout';
 
-/** Returns the props of a horizontal scroll view that sets `offset` and moves `linkedRef` along. */
-function useLinkedScrollProps(ref, linkedRef, offset) {
-  const onScroll = useAnimatedScrollHandler(({ contentOffset: { x } }) => {
-    // The event that scrollTo causes in the linked view repeats the offset, and must not bounce back.
-    if (Math.abs(x - offset.get()) < 1) return;
-    offset.set(x);
-    scrollTo(linkedRef, x, 0, false);
+/**
+ * Returns the props of the horizontal scroll view `name`, which sets `offset` and moves `linkedRef`
+ * along. `draggedName` holds the name of the view that the user is dragging or has flung, or null.
+ */
+function useLinkedScrollProps(name, ref, linkedRef, { offset, draggedName }) {
+  const onScroll = useAnimatedScrollHandler({
+    onBeginDrag: () => draggedName.set(name),
+    onMomentumEnd: () => {
+      if (draggedName.get() === name) draggedName.set(null);
+    },
+    onScroll: ({ contentOffset: { x } }) => {
+      // scrollTo causes an event in the linked view. On Android that event can be a frame late,
+      // and applying its stale offset to the dragged view would cancel the fling.
+      const isFollowing = draggedName.get() !== null && draggedName.get() !== name;
+      if (isFollowing || Math.abs(x - offset.get()) < 1) return;
+      offset.set(x);
+      scrollTo(linkedRef, x, 0, false);
+    },
   });
   return {
     ref,
@@ -40,6 +51,8 @@ export function useTable(plan, projection) {
   );
   const [viewportWidth, onViewportLayout] = useMeasuredWidth();
   const horizontalOffset = useSharedValue(0);
+  const draggedName = useSharedValue(null);
+  const scrollState = { offset: horizontalOffset, draggedName };
   const headerRef = useAnimatedRef();
   const bodyRef = useAnimatedRef();
 
@@ -50,8 +63,11 @@ export function useTable(plan, projection) {
     viewportWidth,
     onViewportLayout,
     horizontalOffset,
-    headerScrollProps: useLinkedScrollProps(headerRef, bodyRef, horizontalOffset),
-    bodyScrollProps: useLinkedScrollProps(bodyRef, headerRef, horizontalOffset),
-    scrollToLastColumn: () => bodyRef.current.scrollToEnd(),
+    headerScrollProps: useLinkedScrollProps('header', headerRef, bodyRef, scrollState),
+    bodyScrollProps: useLinkedScrollProps('body', bodyRef, headerRef, scrollState),
+    scrollToLastColumn() {
+      draggedName.set(null);
+      bodyRef.current.scrollToEnd();
+    },
   };
 }

@@ -10,9 +10,15 @@ import { shareService } from './shareService';
 
 function subscribeToNetwork(listener) {
   const reportState = (state) => listener(state.isConnected !== false);
-  Network.getNetworkStateAsync().then(reportState);
+  const readState = () => Network.getNetworkStateAsync().then(reportState);
+  readState();
   const subscription = Network.addNetworkStateListener(reportState);
-  return () => subscription.remove();
+  // Android reports a background network restriction as offline, and emits no event when it ends.
+  const unsubscribeFromResume = subscribeToResume(readState);
+  return () => {
+    subscription.remove();
+    unsubscribeFromResume();
+  };
 }
 
 function subscribeToResume(listener) {

@@ -38,7 +38,11 @@ export function FormScreen({
       <FormScrollContext value={scrollRef}>
         <Screen
           ScrollComponent={KeyboardAwareScrollView}
-          scrollProps={{ ref: scrollRef, bottomOffset: KEYBOARD_OFFSET }}
+          scrollProps={{
+            ref: scrollRef,
+            bottomOffset: KEYBOARD_OFFSET,
+            keyboardDismissMode: 'interactive',
+          }}
           footer={
             onSubmit && (
               <Button

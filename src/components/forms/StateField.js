@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { STATE_CODES } from '../../../functions/shared/limits';
 import { isStateTaxEstimated } from '../../engine';
+import { compareText } from '../../utils/compareText';
 import { SelectField } from './SelectField';
 
 const ESTIMATED_ICON = { name: 'check-circle', color: 'signalGreen' };
@@ -16,7 +17,7 @@ export function StateField({ name }) {
     value: code,
     keyword: code,
     label: t(`states.${code}`),
-  })).sort((first, second) => first.label.localeCompare(second.label));
+  })).sort((first, second) => compareText(first.label, second.label));
 
   const isEstimated = isStateTaxEstimated(stateCode);
   const hintProps = stateCode && {

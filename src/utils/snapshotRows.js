@@ -76,5 +76,5 @@ export function listHouseholdRows({ household, people }) {
 export function describeDollars(snapshot, { dollarMode, currentYear }) {
   return dollarMode === 'today' && snapshot.startYear !== currentYear
     ? getText('entry.yearDollars', { year: snapshot.startYear })
-    : i18n.t(`dashboard:dollars.caption.${dollarMode}`);
+    : i18n.t(`common:dollars.caption.${dollarMode}`);
 }

@@ -59,7 +59,7 @@ export function AgeMapCards({ plan }) {
         <AppText variant="caption" color="textSecondary" align="center">
           {t('map.caption', {
             context: plan.people.length > 1 ? 'couple' : undefined,
-            dollars: t(`withdrawals:dollars.${dollarMode}`),
+            dollars: t(`common:dollars.name.${dollarMode}`),
             name: getPersonName(plan, youngest.id),
             year: endYear,
           })}

@@ -63,10 +63,7 @@ const AnswerList = memo(function AnswerList({ plan, projection, answers }) {
           )}
         </DividedList>
       </Card>
-      <SectionHeader
-        title={t('whatIf.title')}
-        right={t(`dashboard:dollars.caption.${dollarMode}`)}
-      />
+      <SectionHeader title={t('whatIf.title')} right={t(`common:dollars.caption.${dollarMode}`)} />
       <Card padding="rows">
         <DividedList inset={inset}>{whatIfItems.map(renderRow)}</DividedList>
       </Card>

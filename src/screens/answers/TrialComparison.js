@@ -45,7 +45,7 @@ export function TrialComparison({ item, plan, projection, currentTrial, dollarMo
           height={CHART_HEIGHT}
         />
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          {t(`dashboard:dollars.caption.${dollarMode}`)}
+          {t(`common:dollars.caption.${dollarMode}`)}
         </AppText>
         <ChartLegend
           style={styles.legend}

@@ -19,7 +19,7 @@ export function LifetimeTotals({ projection }) {
     formatCompactCurrency(sumDollars(projection.years, getAmount)[dollarMode]);
 
   return (
-    <Card title={t('list.summary')} headerRight={t(`dashboard:dollars.caption.${dollarMode}`)}>
+    <Card title={t('list.summary')} headerRight={t(`common:dollars.caption.${dollarMode}`)}>
       <View style={styles.metrics}>
         <Metric
           label={t('list.totalIncome')}

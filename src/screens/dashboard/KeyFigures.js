@@ -64,7 +64,7 @@ export function KeyFigures({ plan, projection, onExplain }) {
 
   return (
     <>
-      <SectionHeader title={t('figures.title')} right={t(`dollars.caption.${dollarMode}`)} />
+      <SectionHeader title={t('figures.title')} right={t(`common:dollars.caption.${dollarMode}`)} />
       <Card padding="none">
         <DividedList inset={0}>
           {rows.map(

@@ -51,10 +51,7 @@ export function ThenAndNow({ scenarioId, snapshot, isShared }) {
 
   return (
     <>
-      <Card
-        title={t('thenAndNow.title')}
-        headerRight={t(`dashboard:dollars.caption.${dollarMode}`)}
-      >
+      <Card title={t('thenAndNow.title')} headerRight={t(`common:dollars.caption.${dollarMode}`)}>
         <View style={styles.signals}>
           <LabeledSignal label={columns[0]} signal={snapshot.figures.signal} />
           <Icon name="arrow-right" size={18} />

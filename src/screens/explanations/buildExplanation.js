@@ -61,8 +61,8 @@ const PLAN_BUILDERS = {
 
 function explainCell(context, figure) {
   if (figure === 'year') return explainYear(context);
-  const { t, row, year, convert } = context;
-  const amount = convert(YEAR_FIGURES[figure](row));
+  const { t, row, year, convertDollars } = context;
+  const amount = convertDollars(YEAR_FIGURES[figure](row));
   return {
     title: t(`titles.${figure}`, { year, state: context.stateName }),
     figure: amount === null ? t('common:notEstimated') : formatCurrency(amount),

@@ -34,16 +34,16 @@ export function createContext({ plan, projection, dollarMode, i18n }) {
  */
 export function createYearContext(context, year) {
   const details = itemizeYear(context.plan, year);
-  const convert = (amount) => convertAmount(amount, details.row, context.dollarMode);
+  const convertDollars = (amount) => convertAmount(amount, details.row, context.dollarMode);
 
   return {
     ...context,
     year,
     details,
     row: details.row,
-    convert,
-    formatAmount: (amount) => formatCurrency(convert(amount)),
+    convertDollars,
+    formatAmount: (amount) => formatCurrency(convertDollars(amount)),
     createLine: (key, amount, params) =>
-      context.createLine(key, convert(amount), { year, ...params }),
+      context.createLine(key, convertDollars(amount), { year, ...params }),
   };
 }

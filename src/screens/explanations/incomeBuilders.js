@@ -4,13 +4,13 @@ import { YEAR_FIGURES } from '../../utils/yearFigures';
 const BENEFIT_SIGNS = { own: 1, spousal: 1, survivor: 1, withheld: -1 };
 
 /** Returns a line for each of the year's dated cash flows that satisfies `isIncluded(type)`. */
-export function createCashFlowLines({ t, plan, details, convert }, isIncluded) {
+export function createCashFlowLines({ t, plan, details, convertDollars }, isIncluded) {
   return details.cashFlows
     .filter(({ type }) => isIncluded(type))
     .map(({ id, type, amount, isSurvivorShare }) => ({
       label: plan.cashFlows.find((cashFlow) => cashFlow.id === id).name,
       hint: t(`cashFlowTypes.${isSurvivorShare ? 'survivorShare' : type}`),
-      amount: convert(amount),
+      amount: convertDollars(amount),
     }));
 }
 

@@ -6,14 +6,16 @@ import { createShortfallGroup } from './withdrawalBuilders';
 
 function createReserveGroup({ projection, dollarMode, createLine }) {
   const { signalReason } = projection;
-  const convert = (amount) => convertAmount(amount, signalReason, dollarMode);
+  const convertDollars = (amount) => convertAmount(amount, signalReason, dollarMode);
   const balanceLine = {
-    ...createLine('yearEnd', convert(signalReason.endingBalance), { year: signalReason.endYear }),
+    ...createLine('yearEnd', convertDollars(signalReason.endingBalance), {
+      year: signalReason.endYear,
+    }),
     isPinned: true,
     isRequired: true,
   };
-  const reserveLine = createLine('reserve', convert(signalReason.reserve), {
-    spending: formatCurrency(convert(signalReason.annualSpending)),
+  const reserveLine = createLine('reserve', convertDollars(signalReason.reserve), {
+    spending: formatCurrency(convertDollars(signalReason.annualSpending)),
   });
   const isLow = signalReason.code === 'lowReserve';
   const [minuend, subtrahend] = isLow ? [reserveLine, balanceLine] : [balanceLine, reserveLine];

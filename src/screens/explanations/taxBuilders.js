@@ -8,7 +8,7 @@ function formatRate(rate) {
 }
 
 function createStepLine(context, { code, amount, personIndex, params }) {
-  const { t, findText, details, getName, convert, formatAmount } = context;
+  const { t, findText, details, getName, convertDollars, formatAmount } = context;
   const { rate, ...dollarParams } = params;
   const values = {
     ...Object.fromEntries(
@@ -20,7 +20,7 @@ function createStepLine(context, { code, amount, personIndex, params }) {
   return {
     label: t(`taxSteps:steps.${code}.label`, values),
     hint: findText(`taxSteps:steps.${code}.hint`, values),
-    amount: convert(amount),
+    amount: convertDollars(amount),
     isRequired: amount === 0,
   };
 }

@@ -120,7 +120,7 @@ export function CompareScreen({ navigation, route }) {
   return (
     <Screen
       {...screenProps}
-      subtitle={t(`dashboard:dollars.caption.${dollarMode}`)}
+      subtitle={t(`common:dollars.caption.${dollarMode}`)}
       headerRight={
         <HeaderButton icon="swap-horizontal" label={t('compare.swap')} onPress={pair.swapSides} />
       }

@@ -9,7 +9,7 @@ const DOLLAR_MODES = ['today', 'future'];
 
 /** Switches the whole app between today's and future dollars. */
 export const DollarModeToggle = memo(function DollarModeToggle({ isWide }) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation('common');
   const dispatch = useDispatch();
 
   return (

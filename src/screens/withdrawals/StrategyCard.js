@@ -27,7 +27,7 @@ export function StrategyCard({ comparison: { results, active }, onExplain }) {
   ];
 
   return (
-    <Card title={t('strategies.title')} headerRight={t(`dollars.${dollarMode}`)}>
+    <Card title={t('strategies.title')} headerRight={t(`common:dollars.name.${dollarMode}`)}>
       <View
         role="radiogroup"
         aria-label={t('strategies.label')}

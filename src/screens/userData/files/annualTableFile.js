@@ -16,7 +16,7 @@ export function createAnnualTableFile({ plan, projection, dollarMode, includesPr
   const scope = t(includesPrivate ? 'scope.own' : 'scope.shared');
   const context = [
     plan.scenario.name,
-    t(`withdrawals:dollars.${dollarMode}`),
+    t(`common:dollars.name.${dollarMode}`),
     plan.hasHiddenAssets ? t('scope.hiddenAssetsColumn', { scope }) : scope,
   ];
   const listAmounts = (row) =>

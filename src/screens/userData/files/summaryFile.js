@@ -89,7 +89,7 @@ function describeTable(plan) {
 export function createSummaryFile(report) {
   const { plan, projection, dollarMode, includesPrivate } = report;
   const figures = getKeyFigures(plan, projection);
-  const dollars = markup`<small>${t(`dashboard:dollars.caption.${dollarMode}`)}</small>`;
+  const dollars = markup`<small>${t(`common:dollars.caption.${dollarMode}`)}</small>`;
   const page = markup`<!DOCTYPE html>
     <html lang="en">
       <head><meta charset="utf-8"><title>${plan.scenario.name}</title>${SUMMARY_STYLES}</head>

@@ -38,6 +38,7 @@ function RowText({ title, subtitle, value, amount, trailing, isDestructive, chil
  * Row of a `Card` with `padding="rows"`. Left: `icon` with `tone`, or a `leading` element. Middle:
  * `title`, `subtitle` and children. Right: `value` (secondary text), `amount` (bold figure) or a
  * `trailing` element. `onPress` makes it a button, with a chevron unless `hasChevron` is false.
+ * `accessory` stays at the right edge when the text wraps.
  * `action` is a separate control outside that button. Other props go to `Touchable`.
  */
 export function ListRow({
@@ -46,6 +47,7 @@ export function ListRow({
   value,
   amount,
   trailing,
+  accessory,
   icon,
   tone,
   leading,
@@ -63,6 +65,7 @@ export function ListRow({
       {icon && !isStacked && <IconContainer name={icon} tone={isDestructive ? 'red' : tone} />}
       {leading}
       <RowText {...{ title, subtitle, value, amount, trailing, isDestructive }}>{children}</RowText>
+      {accessory}
     </>
   );
 

@@ -20,19 +20,14 @@ export function OptionSheet({ options, selectedValue, onSelect, children, ...she
   return (
     <BottomSheet {...sheetProps}>
       <DividedList inset={hasIcons ? undefined : 0}>
-        {options.map(({ value, label, description, trailing, ...rowProps }) => (
+        {options.map(({ value, label, description, ...rowProps }) => (
           <ListRow
             key={value}
             title={label}
             subtitle={description}
             hasChevron={false}
             onPress={() => selectOption(value)}
-            trailing={
-              <>
-                {trailing}
-                {value === selectedValue && <Icon name="check-circle" color="primary" />}
-              </>
-            }
+            accessory={value === selectedValue && <Icon name="check-circle" color="primary" />}
             {...(isRadioGroup && { role: 'radio', 'aria-checked': value === selectedValue })}
             {...rowProps}
           />

@@ -9,6 +9,7 @@ import { AgeSlider } from '../../components/forms/AgeSlider';
 import { spacing } from '../../constants/theme';
 import { listAdjustablePeople, resolvePerson } from '../../engine';
 import { selectHasDraftRetireAges } from '../../store';
+import { getShortName } from '../../utils/describeScenario';
 import { UnsavedAgesBar } from '../shared/UnsavedAgesBar';
 import { useLivePlan } from './LivePlan';
 
@@ -38,12 +39,14 @@ function PersonSlider({ person, minimumAge }) {
 function FixedAgeRow({ person, plan }) {
   const { t } = useTranslation('dashboard');
   const { hasRetired, retireAge } = resolvePerson(person, plan);
-  const name = person.displayLabel;
 
   return (
     <ListRow
-      leading={<PersonAvatar name={name} role={person.role} />}
-      title={t(hasRetired ? 'ages.retired' : 'ages.fixed', { name, age: retireAge })}
+      leading={<PersonAvatar name={person.displayLabel} role={person.role} />}
+      title={t(hasRetired ? 'ages.retired' : 'ages.fixed', {
+        name: getShortName(person),
+        age: retireAge,
+      })}
     />
   );
 }

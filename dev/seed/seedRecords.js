@@ -19,9 +19,10 @@ export async function readHolderIds(firestore, householdId, role) {
   };
 }
 
-function waitForSummary(firestore, { householdId, uid }, accounts) {
+function waitForSummary(firestore, { householdId, uid, holderIds }, accounts) {
   const countShared = (summary) => summary.fullAccountIds.length + summary.totalOnlyAccounts.length;
-  const expected = redactAccounts(accounts);
+  const people = Object.values(holderIds).map((id) => ({ id }));
+  const expected = redactAccounts(accounts, people);
   const isCurrent = (summary) =>
     summary &&
     countShared(summary) === countShared(expected) &&

@@ -15,8 +15,20 @@ async function findChangedSummary(transaction, householdId, uid) {
   if (!household?.memberIds.includes(uid)) return null;
 
   const storedSummary = await readRecord(transaction, getSummaryRef(householdId, uid));
-  const summary = buildSummary(householdId, uid, await readRecords(transaction, accountsQuery));
+  const accounts = await readRecords(transaction, accountsQuery);
+  const people = await readHolders(transaction, householdId, accounts);
+  const summary = buildSummary(householdId, uid, { accounts, people });
   return isDeepStrictEqual(summary, storedSummary) ? null : summary;
+}
+
+/** Reads the people whom `accounts` name as holders, less those who have left the household. */
+async function readHolders(transaction, householdId, accounts) {
+  const peopleRef = getHouseholdCollection(householdId, 'people');
+  const holderIds = new Set(accounts.map((account) => account.holderId).filter(Boolean));
+  const holders = await Promise.all(
+    [...holderIds].map((holderId) => readRecord(transaction, peopleRef.doc(holderId))),
+  );
+  return holders.filter(Boolean);
 }
 
 function getSummaryRef(householdId, uid) {

@@ -35,7 +35,6 @@ export {
   getKeyFigures,
   getMilestones,
   getRollForward,
-  isHolderInPlan,
   itemizeYear,
   resolvePerson,
 } from './projection';

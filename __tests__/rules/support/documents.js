@@ -68,7 +68,7 @@ export const DOCUMENTS = {
   privateAccount: buildAccountDocument('private'),
   totalAccount: buildAccountDocument('total'),
   fullAccount: buildAccountDocument('full'),
-  summary: buildDocument('shared', OWNER, redactAccounts([])),
+  summary: buildDocument('shared', OWNER, redactAccounts([], [])),
   scenario: buildDocument('scenarios', 'scenario', buildScenario({ createdBy: OWNER })),
   cashFlow: buildDocument('cashFlows', 'cashFlow', buildCashFlow({ ownerId: OWNER })),
   decision: buildDecisionDocument('decision', [OWNER, PARTNER]),

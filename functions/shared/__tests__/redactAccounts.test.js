@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { redactAccounts } from '../redactAccounts';
 import { VISIBILITY_LEVELS } from '../visibility';
 
+const PEOPLE = [{ id: 'person' }];
 const EMPTY_SUMMARY = {
   fullAccountIds: [],
   totalOnlyAccounts: [],
@@ -14,25 +15,25 @@ function buildAccount(id, visibility, balance = 100) {
 }
 
 it('returns an empty summary for no accounts', () => {
-  expect(redactAccounts([])).toEqual(EMPTY_SUMMARY);
+  expect(redactAccounts([], PEOPLE)).toEqual(EMPTY_SUMMARY);
 });
 
 it('reveals no amount when every account is private', () => {
-  expect(redactAccounts([buildAccount('a', 'private')])).toEqual({
+  expect(redactAccounts([buildAccount('a', 'private')], PEOPLE)).toEqual({
     ...EMPTY_SUMMARY,
     hasHiddenAssets: true,
   });
 });
 
 it('lists a full account by id, with no sum when none is private', () => {
-  expect(redactAccounts([buildAccount('a', 'full')])).toEqual({
+  expect(redactAccounts([buildAccount('a', 'full')], PEOPLE)).toEqual({
     ...EMPTY_SUMMARY,
     fullAccountIds: ['a'],
   });
 });
 
 it('keeps only the id, type, balance and holder of a total-only account', () => {
-  expect(redactAccounts([buildAccount('a', 'total', 250)]).totalOnlyAccounts).toEqual([
+  expect(redactAccounts([buildAccount('a', 'total', 250)], PEOPLE).totalOnlyAccounts).toEqual([
     { id: 'a', type: 'k401', balance: 250, holderId: 'person' },
   ]);
 });
@@ -44,10 +45,20 @@ it.each(['total', 'full'])('sums the private accounts, in cents, once one is %s'
     buildAccount('c', 'private', 0.2),
   ];
 
-  expect(redactAccounts(accounts)).toMatchObject({
+  expect(redactAccounts(accounts, PEOPLE)).toMatchObject({
     otherAssetsBalance: 0.3,
     hasHiddenAssets: false,
   });
+});
+
+it('does not sum a private account whose holder has left', () => {
+  const accounts = [
+    buildAccount('a', 'full'),
+    buildAccount('b', 'private', 40),
+    { ...buildAccount('c', 'private', 900), holderId: 'former' },
+  ];
+
+  expect(redactAccounts(accounts, PEOPLE).otherAssetsBalance).toBe(40);
 });
 
 it('does not depend on the order of the accounts', () => {
@@ -59,7 +70,9 @@ it('does not depend on the order of the accounts', () => {
 
   fc.assert(
     fc.property(fc.uniqueArray(accountArbitrary, { selector: ({ id }) => id }), (accounts) => {
-      expect(redactAccounts([...accounts].reverse())).toEqual(redactAccounts(accounts));
+      expect(redactAccounts([...accounts].reverse(), PEOPLE)).toEqual(
+        redactAccounts(accounts, PEOPLE),
+      );
     }),
     { seed: 1 },
   );

@@ -1,5 +1,5 @@
 import { getDoc, updateDoc } from 'firebase/firestore';
-import { readStored } from './support/server';
+import { readStored, waitForSummary } from './support/server';
 import {
   addAccount,
   addCashFlow,
@@ -171,6 +171,19 @@ describe('a later partner', () => {
     expect(JSON.stringify(view)).not.toContain(earlierPartner.uid);
     expect(JSON.stringify(view)).not.toContain(earlierPartner.personId);
     expect(view).toMatchObject({ fullAccounts: [], decisions: [] });
+  });
+
+  it('receives no sum of a private account in the earlier partner’s name', async () => {
+    const couple = await createCouple();
+    await addAccount(couple.owner, { holderId: couple.spouse.personId, balance: 900 });
+    await addAccount(couple.owner, { balance: 40 });
+    const { owner } = await joinPlan((await endSharing(couple)).owner);
+
+    const { id } = await addAccount(owner, { visibility: 'full' });
+
+    expect(await waitForSummary(owner, { fullAccountIds: [id] })).toMatchObject({
+      otherAssetsBalance: 40,
+    });
   });
 
   it('does not read a decision about the earlier partner that arrived after the separation', async () => {

@@ -18,6 +18,7 @@ export function mergePlans(hostPlan, guestPlan) {
   if (guestPlaceholder) personIds.set(guestPlaceholder.id, hostPerson.id);
 
   const guestRecords = importRecords(hostPlan, guestPlan, personIds);
+  const people = [hostPerson, spouse];
   const memberIds = [hostPerson.ownerId, spouse.ownerId];
   const accounts = [...hostPlan.accounts, ...guestRecords.accounts];
   const hostDecisions = hostPlan.decisions.map((decision) =>
@@ -29,10 +30,10 @@ export function mergePlans(hostPlan, guestPlan) {
     scenarios: [...hostPlan.scenarios, ...guestRecords.scenarios],
     cashFlows: [...hostPlan.cashFlows, ...guestRecords.cashFlows],
     decisions: [...hostDecisions, ...guestRecords.decisions],
-    shared: memberIds.map((uid) => buildSummary(hostPlan.household.id, uid, accounts)),
+    shared: memberIds.map((uid) => buildSummary(hostPlan.household.id, uid, { accounts, people })),
   };
   return {
-    plan: setPeople(plan, [hostPerson, spouse]),
+    plan: setPeople(plan, people),
     personIdMap: Object.fromEntries(personIds),
   };
 }

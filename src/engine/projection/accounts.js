@@ -1,5 +1,5 @@
 // The simulation's own mutable copies of the plan's accounts.
-import { isHolderInPlan } from './timeline';
+import { isHolderInPlan } from '../../../functions/shared/holders.js';
 
 function createAccount({ type, holder, returnRate, balance = 0, costBasis = 0 }) {
   return {

@@ -1,4 +1,4 @@
-import { isHolderInPlan } from './timeline';
+import { isHolderInPlan } from '../../../functions/shared/holders.js';
 
 /** Copies the plan's dated income and expenses, with a default for each absent field. */
 export function createCashFlows(records, { people, firstDeath, startYear }) {

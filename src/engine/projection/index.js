@@ -3,4 +3,4 @@ export { convertToTodayDollars } from './dollars';
 export { itemizeYear } from './itemizeYear';
 export { getKeyFigures, getRollForward } from './keyFigures';
 export { getMilestones } from './milestones';
-export { createTimeline, isHolderInPlan, resolvePerson } from './timeline';
+export { createTimeline, resolvePerson } from './timeline';

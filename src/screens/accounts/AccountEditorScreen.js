@@ -53,7 +53,7 @@ function AccountForm({ account, accounts, defaultReturnPct, onClose }) {
 
   const values = form.watch();
   const draft = createDraftAccount(values, { account, defaultReturnPct });
-  const preview = previewSave(accounts, draft);
+  const preview = previewSave(accounts, draft, people);
   const savedLevel = account?.visibility ?? ACCOUNT_DEFAULTS.visibility;
   const raise = draft.visibility === savedLevel ? 'unchanged' : draft.visibility;
   const closeDialog = () => setOpenDialog(null);

@@ -1,4 +1,4 @@
-import { isHolderInPlan } from '../../engine';
+import { isHolderInPlan } from '../../../functions/shared/holders';
 import { sumBy } from '../../engine/sumBy';
 
 export const sumBalances = (accounts) => sumBy(accounts, (account) => account.balance);

@@ -1,9 +1,8 @@
-import { redactAccounts } from '../../../functions/shared/redactAccounts';
+import { listSummableAccounts, redactAccounts } from '../../../functions/shared/redactAccounts';
 
-function getOtherAssets(accounts) {
-  const balance = redactAccounts(accounts).otherAssetsBalance;
-  const summedAccounts =
-    balance === null ? [] : accounts.filter((account) => account.visibility === 'private');
+function getOtherAssets(accounts, people) {
+  const balance = redactAccounts(accounts, people).otherAssetsBalance;
+  const summedAccounts = balance === null ? [] : listSummableAccounts(accounts, people);
   return { balance, summedAccounts };
 }
 
@@ -19,9 +18,9 @@ const removeAccount = (accounts, accountId) => accounts.filter(({ id }) => id !=
  * `type` is `starts`, `changes` or `ends` if the set of summed accounts differs, and otherwise null.
  * `revealedAccount` is the summed account whose balance equals the new sum, or null.
  */
-function compareOtherAssets(previousAccounts, nextAccounts) {
-  const previous = getOtherAssets(previousAccounts);
-  const { balance, summedAccounts } = getOtherAssets(nextAccounts);
+function compareOtherAssets(previousAccounts, nextAccounts, people) {
+  const previous = getOtherAssets(previousAccounts, people);
+  const { balance, summedAccounts } = getOtherAssets(nextAccounts, people);
   let type = 'changes';
   if (getIdKey(previous.summedAccounts) === getIdKey(summedAccounts)) type = null;
   else if (previous.balance === null) type = 'starts';
@@ -36,18 +35,18 @@ function compareOtherAssets(previousAccounts, nextAccounts) {
 }
 
 /** Returns the "Other assets" change of deleting `accountId` from the user's `accounts`. */
-export function previewDelete(accounts, accountId) {
-  return compareOtherAssets(accounts, removeAccount(accounts, accountId));
+export function previewDelete(accounts, accountId, people) {
+  return compareOtherAssets(accounts, removeAccount(accounts, accountId), people);
 }
 
 /**
  * Returns the effect of saving `draft` among the user's `accounts`: the `otherAssets` change, and
  * `sharedAccounts`, which holds only the rows of the partner's view that `draft` affects.
  */
-export function previewSave(accounts, draft) {
+export function previewSave(accounts, draft, people) {
   const nextAccounts = [...removeAccount(accounts, draft.id), draft];
-  const summary = redactAccounts(nextAccounts);
-  const otherAssets = compareOtherAssets(accounts, nextAccounts);
+  const summary = redactAccounts(nextAccounts, people);
+  const otherAssets = compareOtherAssets(accounts, nextAccounts, people);
   const isSumAffected = draft.visibility === 'private' || otherAssets.type !== null;
 
   return {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { isHolderInPlan } from '../../../functions/shared/holders';
 import { AppText, PendingBadge, StatusBadge } from '../../components/common';
 import { useAppTheme } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
-import { isHolderInPlan } from '../../engine';
 import { useHolders } from '../../hooks/useHolders';
 import { selectPendingRecordIds } from '../../store';
 import { describePeriod, getDuration, getSpanFractions } from '../../utils/cashFlowPeriod';

@@ -12,8 +12,27 @@ import {
   PersonAvatar,
   useSnackbar,
 } from '../../components/common';
-import { markRecordsReviewed, selectCurrentPerson, selectPeople } from '../../store';
+import {
+  markRecordsReviewed,
+  selectCurrentPerson,
+  selectOwnAccounts,
+  selectPeople,
+} from '../../store';
 import { describeRefusal } from '../../utils/describeRefusal';
+import { DeleteEffect } from '../accounts/DeleteAccountDialog';
+import { OtherAssetsChange } from '../accounts/OtherAssetsChange';
+import { previewSave } from '../accounts/sharingChange';
+
+/** The effect on "Other assets" of reassigning the user's account `accountId`, if there is one. */
+function ReassignEffect({ accountId, people }) {
+  const accounts = useSelector(selectOwnAccounts);
+  const account = accounts.find(({ id }) => id === accountId);
+  if (!account) return null;
+
+  // The sum is the same for every holder in `people`.
+  const draft = { ...account, holderId: people[0].id };
+  return <OtherAssetsChange change={previewSave(accounts, draft, people).otherAssets} />;
+}
 
 /**
  * A record with its two choices: keep or delete after a join, reassign or delete after a
@@ -71,7 +90,9 @@ export function ReviewCard({ cause, record, row, saveRecord, deleteRecord }) {
         options={holderOptions}
         onSelect={(holderId) => applyChoice(saveRecord({ id: record.id, holderId }), 'reassigned')}
         onClose={closeOverlay}
-      />
+      >
+        <ReassignEffect accountId={record.id} people={people} />
+      </OptionSheet>
       <ConfirmDialog
         isDestructive
         isVisible={overlay === 'delete'}
@@ -80,7 +101,9 @@ export function ReviewCard({ cause, record, row, saveRecord, deleteRecord }) {
         confirmLabel={t('common:actions.delete')}
         onConfirm={() => applyChoice(deleteRecord(record.id), 'deleted')}
         onCancel={closeOverlay}
-      />
+      >
+        <DeleteEffect accountId={record.id} />
+      </ConfirmDialog>
     </Card>
   );
 }

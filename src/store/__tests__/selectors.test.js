@@ -46,6 +46,17 @@ describe('plan inputs', () => {
     expect(accounts).toMatchObject([{ isRedacted: true }]);
   });
 
+  test('the shared inputs omit a private account whose holder has left', async () => {
+    const getOtherAssets = ({ select }) =>
+      findAccount(select(api.selectSharedPlanInputs), 'otherAssets-dana').balance;
+    const app = await openOfflineStore();
+    const expectedBalance = getOtherAssets(app);
+
+    app.dispatch(api.saveAccount({ name: 'IRA', type: 'tradIra', balance: 7, holderId: 'former' }));
+
+    expect(getOtherAssets(app)).toBe(expectedBalance);
+  });
+
   test('the shared inputs hold the user’s own accounts only as the partner sees them', async () => {
     const { select } = await openOfflineStore();
 

@@ -1,7 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { isHolderInPlan } from '../../../functions/shared/holders';
 import { assumptionsSchema } from '../../../functions/shared/schemas';
-import { calculateProjection, isHolderInPlan } from '../../engine';
+import { calculateProjection } from '../../engine';
 import { convertSummaryToAccounts } from '../plan/summaryAccounts';
 import { createStableSelector } from './createStableSelector';
 import { selectHousehold, selectPartnerId, selectPeople } from './householdSelectors';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isHolderInPlan } from '../../../functions/shared/holders';
 import { redactAccounts } from '../../../functions/shared/redactAccounts';
-import { isHolderInPlan } from '../../engine';
 import { createStableSelector } from './createStableSelector';
 import {
   selectIsSharing,
@@ -12,7 +12,7 @@ import {
 } from './householdSelectors';
 import { selectUid } from './sessionSelectors';
 
-const EMPTY_SUMMARY = redactAccounts([]);
+const EMPTY_SUMMARY = redactAccounts([], []);
 
 function sortByName(recordsById) {
   return Object.values(recordsById).sort(
@@ -34,7 +34,10 @@ export const selectOwnAccounts = createStableSelector(
 );
 export const selectAccountById = (state, id) => selectLocalPlan(state).accounts[id] ?? null;
 
-export const selectOwnSummary = createStableSelector([selectOwnAccounts], redactAccounts);
+export const selectOwnSummary = createStableSelector(
+  [selectOwnAccounts, selectPeople],
+  redactAccounts,
+);
 export const selectPartnerSummary = (state) =>
   selectLocalPlan(state).partnerSummary ?? EMPTY_SUMMARY;
 

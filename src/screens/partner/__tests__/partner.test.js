@@ -174,6 +174,32 @@ describe('ReviewRecords', () => {
     expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
   });
 
+  test('deleting a private account shows the new “Other assets” sum first', async () => {
+    await renderPartnerScreen((await seedCoupleWithPartnerAccount()).owner);
+
+    await pressButton('Review now');
+    await pressButton('Delete His IRA');
+
+    expect(await screen.findByText(/compare it with the earlier \$81,600/)).toBeOnTheScreen();
+  });
+
+  test('reassigning a private account shows the new “Other assets” sum first', async () => {
+    const owner = await seedPlan({
+      ...DANA,
+      partner: LUIS.person,
+      accounts: [...DANA.accounts, PARTNER_ACCOUNT],
+    });
+    await runAsUser(owner, ({ callFunction }) =>
+      callFunction('removePartner', { personId: owner.holderIds.partner }),
+    );
+    await renderPartnerScreen(owner);
+
+    await pressButton('Review now');
+    await pressButton('Reassign His IRA');
+
+    expect(await screen.findByText('$81,600')).toBeOnTheScreen();
+  });
+
   test('a record whose holder left counts again once it is reassigned', async () => {
     const { owner, inviteId } = await seedCoupleWithPartnerAccount();
     await revokeAsUser(owner, inviteId);

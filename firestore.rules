@@ -168,10 +168,13 @@ service cloud.firestore {
     }
 
     function isValidDecision(data) {
-      return hasExactKeys(data, [
-          'id', 'householdId', 'scenarioId', 'title', 'reason', 'loggedBy', 'loggedAt', 'readerIds',
-          'scenarioSnapshot', 'updatedAt'
-        ])
+      let keys = [
+        'id', 'householdId', 'scenarioId', 'title', 'reason', 'loggedBy', 'loggedAt', 'readerIds',
+        'scenarioSnapshot', 'updatedAt'
+      ];
+      // hasFinalReaders is true or absent. A join adds no reader to a decision that has it.
+      let isFinal = data.get('hasFinalReaders', false) == true;
+      return hasExactKeys(data, isFinal ? keys.concat(['hasFinalReaders']) : keys)
         && isId(data.scenarioId)
         && isName(data.title, 80)
         && data.reason is string

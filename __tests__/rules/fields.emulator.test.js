@@ -143,8 +143,13 @@ it.each([
   expectAccess(updateRecord(documentName, changes), false),
 );
 
-it('a client cannot set hasFinalReaders on a decision', () =>
-  expectAccess(createRecord('decision', { hasFinalReaders: false }), false));
+it.each([
+  [true, true],
+  [false, false],
+  ['true', false],
+])('a decision with hasFinalReaders %j is allowed: %s', (hasFinalReaders, isAllowed) =>
+  expectAccess(createRecord('decision', { hasFinalReaders }), isAllowed),
+);
 
 it('a cash flow cannot end before it starts', () =>
   expectAccess(createRecord('cashFlow', { startYear: 2030, endYear: 2029 }), false));

@@ -135,6 +135,37 @@ test('a decision that the owner queued before a join is read by the new partner'
   expect(spouse.select(api.selectDecisions)).toMatchObject([{ title: 'Alone', isOwn: false }]);
 });
 
+test('a decision queued behind a raise that a join drops is not read by the partner', async () => {
+  const owner = await createOwner();
+  const tablet = await createSecondDevice(owner);
+  tablet.setConnected(false);
+  addAccount(tablet, { name: 'Secret', visibility: 'full' });
+  const id = logDecision(tablet, 'Alone');
+
+  await inviteSpouse(owner);
+  await reconnect(tablet);
+
+  expect(tablet.select(api.selectOwnAccounts)).toMatchObject([{ visibility: 'private' }]);
+  expect(tablet.select(api.selectDecisionById, id).readerIds).toEqual([
+    tablet.select(api.selectUid),
+  ]);
+});
+
+test('a decision queued behind a discarded raise gains no reader at a later join', async () => {
+  const owner = await createOwner();
+  owner.setConnected(false);
+  addAccount(owner, { name: 'Secret', visibility: 'full' });
+  const id = logDecision(owner, 'Alone');
+  const { entries } = owner.store.getState().queue;
+
+  owner.dispatch(api.discardEntry(entries.find(({ type }) => type === 'raiseVisibility').id));
+  await reconnect(owner);
+  const spouse = await inviteSpouse(owner);
+
+  expect(owner.select(api.selectDecisionById, id)).toMatchObject({ title: 'Alone' });
+  expect(getDeviceText(spouse)).not.toContain('Secret');
+});
+
 describe('a guest with a solo plan', () => {
   async function createInvitedGuest() {
     const [owner, guest] = await Promise.all([

@@ -20,18 +20,22 @@ function createRecord(entry, { household, uid }) {
 
 /**
  * The current members read a decision if it was logged with the same partner, or by the plan owner
- * with none. Otherwise it may hold an earlier partner's data, and stays the logger's alone.
+ * with none. Otherwise it may hold an earlier partner's data, and stays the logger's alone, also
+ * after a later join. So does a decision that restrictDecisions has marked.
  */
-function getReaderIds(entry, { household, uid }) {
+function getReaderFields(entry, { household, uid }) {
   const isSamePartner = entry.partnerId === getPartnerId(household, uid);
   const wasLoggedAloneByOwner = entry.partnerId === null && household.ownerId === uid;
-  return isSamePartner || wasLoggedAloneByOwner ? [...household.memberIds] : [uid];
+  const isShareable = !entry.isRestricted && (isSamePartner || wasLoggedAloneByOwner);
+  return isShareable
+    ? { readerIds: [...household.memberIds] }
+    : { readerIds: [uid], hasFinalReaders: true };
 }
 
 const NEW_RECORD_RESOLVERS = {
   create: (entry, context) => createSet(createRecord(entry, context)),
   logDecision: (entry, context) => ({
-    ...createSet({ ...createRecord(entry, context), readerIds: getReaderIds(entry, context) }),
+    ...createSet({ ...createRecord(entry, context), ...getReaderFields(entry, context) }),
     privateRecord: {
       id: context.uid,
       householdId: context.household.id,
@@ -111,6 +115,19 @@ export function isEntryReflected(plan, { entry, result, uid }) {
   const checkResult = CALL_RESULT_CHECKS[entry.name];
   if (checkResult) return checkResult(plan, { payload: entry.payload, result });
   return applyEntries(plan, [entry], uid) === plan;
+}
+
+/**
+ * Returns `entries` with each decision restricted to its logger if it was logged after
+ * `droppedEntry` and that is a raise: its shared snapshot shows the account at the raised level.
+ */
+export function restrictDecisions(entries, droppedEntry) {
+  if (droppedEntry?.type !== 'raiseVisibility') return entries;
+  return entries.map((entry) =>
+    entry.type === 'logDecision' && entry.sequence > droppedEntry.sequence
+      ? { ...entry, isRestricted: true }
+      : entry,
+  );
 }
 
 /** Returns `entries` with their person ids mapped. Decision snapshots are self-contained. */

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
 
-import { rewritePersonIds } from '../plan/entries';
+import { restrictDecisions, rewritePersonIds } from '../plan/entries';
 import {
   connectionChanged,
   entryQueued,
@@ -18,6 +18,13 @@ function removeEntry(state, entryId, callResult) {
   if (index === 0) state.sendStatus = 'sending';
   state.entries = original(state).entries.filter((entry) => entry.id !== entryId);
   state.hasBacklog &&= state.entries.length > 0;
+}
+
+/** Removes an entry that has not taken effect. */
+function dropEntry(state, entryId, callResult) {
+  const droppedEntry = original(state).entries.find((entry) => entry.id === entryId);
+  removeEntry(state, entryId, callResult);
+  state.entries = restrictDecisions(state.entries, droppedEntry);
 }
 
 const isConnectionLost = (action) => connectionChanged.match(action) && !action.payload.isConnected;
@@ -45,7 +52,7 @@ export const queueSlice = createSlice({
       state.retryCount += 1;
     },
     discardEntry(state, { payload: entryId }) {
-      removeEntry(state, entryId, { status: 'discarded' });
+      dropEntry(state, entryId, { status: 'discarded' });
     },
   },
   extraReducers: (builder) =>
@@ -64,7 +71,7 @@ export const queueSlice = createSlice({
           state.entries = rewritePersonIds(state.entries, result.personIdMap);
       })
       .addCase(entryRefused, (state, { payload: { entry, reason, details } }) => {
-        removeEntry(state, entry.id, { status: 'refused', reason, details });
+        dropEntry(state, entry.id, { status: 'refused', reason, details });
       })
       .addCase(planReceived, (state, { payload }) => {
         if (payload.personIdMap) {

@@ -53,7 +53,19 @@ function createClock() {
 function createShare() {
   const sharedItems = [];
   const recordItem = async (item) => void sharedItems.push(item);
-  return { sharedItems, shareText: recordItem, shareFile: recordItem, sharePdf: recordItem };
+  const cachedFileNames = new Set();
+  function shareFile(file) {
+    cachedFileNames.add(file.fileName);
+    return recordItem(file);
+  }
+  return {
+    sharedItems,
+    cachedFileNames,
+    shareText: recordItem,
+    shareFile,
+    sharePdf: shareFile,
+    deleteFiles: async () => cachedFileNames.clear(),
+  };
 }
 
 function createClipboard() {

@@ -55,6 +55,8 @@ export const browserServices = {
   share: {
     shareText,
     shareFile,
+    // A download leaves no copy in the app.
+    deleteFiles: async () => {},
     sharePdf: ({ fileName, html }) =>
       shareFile({ fileName: `${fileName}.html`, mimeType: 'text/html', content: html }),
   },

@@ -1,17 +1,19 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
 const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
 async function shareText(message) {
   await Share.share({ message });
 }
 
 async function shareFile({ fileName, mimeType, content }) {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(getExportDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await Sharing.shareAsync(file.uri, { mimeType });
 }
@@ -24,4 +26,10 @@ async function sharePdf({ fileName, html }) {
   await shareFile({ fileName, mimeType: 'application/pdf', content });
 }
 
-export const shareService = { shareText, shareFile, sharePdf };
+/** Deletes the cached copies of the files that `shareFile` and `sharePdf` have shared. */
+async function deleteFiles() {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
+export const shareService = { shareText, shareFile, sharePdf, deleteFiles };

@@ -115,7 +115,8 @@ export {
   /**
    * `{ id, type }` objects. `refused` and `faulted` add `action` (create, update, delete,
    * raiseVisibility, logDecision or a callable's name), `collectionName` and `label`; `refused`
-   * adds `reason` and `details`. `dataRebuilt` adds `lostChangeCount`. `storageFailed` adds nothing.
+   * adds `reason` and `details`. `dataRebuilt` adds `lostChangeCount`. `storageFailed` and
+   * `queueUnavailable` add nothing.
    */
   selectNotices,
   /**

@@ -17,10 +17,11 @@ export function describeNotice(t, notice) {
     case 'faulted':
       return { tone: 'error', title: describeFailedAction(t, notice), sentences: [t('faulted')] };
     case 'storageFailed':
+    case 'queueUnavailable':
       return {
         tone: 'warning',
-        title: t('storageFailed.title'),
-        sentences: [t('storageFailed.message')],
+        title: t(`${notice.type}.title`),
+        sentences: [t(`${notice.type}.message`)],
       };
     case 'dataRebuilt': {
       const count = notice.lostChangeCount;

@@ -1,5 +1,7 @@
+import { createMemoryStorage } from '../../../dev/memoryServices';
 import * as api from '..';
-import { partnerLeft } from '../slices/events';
+import { entryRefused, partnerLeft, userChanged } from '../slices/events';
+import { readUserData } from '../storage/userStorage';
 import { calculateBackoffMs } from '../sync/queueRunner';
 import { getIds, openOfflineStore, USER_PREFIX } from './support/offlineStore';
 
@@ -63,6 +65,29 @@ test('an unreadable queue entry is reported and removed, and the others are kept
   expect(app.services.storage.items.has(key)).toBe(false);
 });
 
+describe('a failed read of a queue entry', () => {
+  const openAfterFailedRead = () => openOfflineStore({ failingItemName: 'queue/b' });
+
+  test('opens the plan, withholds the entries that may depend on it, and is reported', async () => {
+    const { select } = await openAfterFailedRead();
+
+    expect(select(api.selectAppStatus)).toBe('ready');
+    expect(select(api.selectSyncStatus).pendingCount).toBe(0);
+    expect(getIds(select(api.selectNotices))).toContain('queueUnavailable');
+  });
+
+  test('leaves the queue for the next start, ahead of later edits', async () => {
+    const app = await openAfterFailedRead();
+
+    app.dispatch(api.deleteAccount('dana401k'));
+    await app.flushStorage();
+
+    const { data } = await readUserData(createMemoryStorage(app.services.storage.items), 'dana');
+    expect(data.entries.map(({ type }) => type)).toEqual(['create', 'update', 'call', 'delete']);
+    expect(getIds(data.sync.notices)).not.toContain('queueUnavailable');
+  });
+});
+
 test('a slider step stores only the preferences', async () => {
   const names = await listWrittenNames(
     await openOfflineStore(),
@@ -92,6 +117,30 @@ test('a partner who leaves is removed from storage without waiting for the serve
 
   expect([...app.services.storage.items.values()].join()).not.toMatch(/Sam|Rollover|samRoth|Early/);
   expect(app.select(api.selectActiveProjection).years.length).toBeGreaterThan(0);
+});
+
+test('a separation removes the title of a decision from a stored notice', async () => {
+  const app = await openOfflineStore();
+  const entry = { id: 'call', type: 'call', name: 'deleteScenario' };
+  const details = { decisionTitle: 'Sell the boat' };
+  app.dispatch(entryRefused({ entry, reason: 'scenarioHasDecision', details }));
+
+  app.dispatch(partnerLeft('dana'));
+  await app.flushStorage();
+
+  expect([...app.services.storage.items.values()].join()).not.toContain('Sell the boat');
+});
+
+test.each([
+  ['a separation', partnerLeft('dana')],
+  ['the end of a session', userChanged({ user: null, isAuthenticated: false })],
+])('%s deletes the exported files', async (_, action) => {
+  const { services, dispatch } = await openOfflineStore();
+  await services.share.shareFile({ fileName: 'plan.csv', mimeType: 'text/csv', content: 'Sam' });
+
+  dispatch(action);
+
+  expect(services.share.cachedFileNames.size).toBe(0);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { entryRefused, userDataRestored } from './events';
+import { entryRefused, partnerLeft, userDataRestored } from './events';
 
 /** Returns what a notice says about `entry`: its action, and the record's collection and name. */
 export function describeEntry(entry) {
@@ -22,6 +22,9 @@ export const noticesSlice = createSlice({
     storageWriteFailed(notices) {
       addOnce(notices, { id: 'storageFailed', type: 'storageFailed' });
     },
+    queueReadFailed(notices) {
+      addOnce(notices, { id: 'queueUnavailable', type: 'queueUnavailable' });
+    },
     unreadableDataFound(notices, { payload: lostChangeCount }) {
       addOnce(notices, { id: 'dataRebuilt', type: 'dataRebuilt', lostChangeCount: 0 });
       notices.find(({ id }) => id === 'dataRebuilt').lostChangeCount += lostChangeCount;
@@ -32,6 +35,10 @@ export const noticesSlice = createSlice({
     builder
       .addCase(userDataRestored, (notices, { payload }) => {
         notices.push(...(payload.sync?.notices ?? []));
+      })
+      // The decision that blocked a delete may be the partner's.
+      .addCase(partnerLeft, (notices) => {
+        notices.forEach(({ details }) => delete details?.decisionTitle);
       })
       .addCase(entryRefused, (notices, { payload: { entry, reason, details } }) => {
         addOnce(notices, {
@@ -44,4 +51,5 @@ export const noticesSlice = createSlice({
       }),
 });
 
-export const { storageWriteFailed, unreadableDataFound, dismissNotice } = noticesSlice.actions;
+export const { storageWriteFailed, queueReadFailed, unreadableDataFound, dismissNotice } =
+  noticesSlice.actions;

@@ -23,12 +23,14 @@ const selectPreferencesItem = createStableSelector(
   ({ isPartnerPreview, ...preferences }) => preferences,
 );
 
-// The notice about a failed write is left out, since storing it would fail and raise it again.
+// Storing the notice of a failed write would fail and raise it again, and a restart repeats a read.
+const UNSTORED_NOTICE_TYPES = ['storageFailed', 'queueUnavailable'];
+
 const selectSyncItem = createStableSelector(
   [(state) => state.server.lastSyncedAt, (state) => state.notices],
   (lastSyncedAt, notices) => ({
     lastSyncedAt,
-    notices: notices.filter((notice) => notice.type !== 'storageFailed'),
+    notices: notices.filter((notice) => !UNSTORED_NOTICE_TYPES.includes(notice.type)),
   }),
 );
 

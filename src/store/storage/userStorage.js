@@ -12,25 +12,32 @@ export function removeItems(storage, uid, names) {
   return storage.multiRemove(names.map((name) => getUserKeyPrefix(uid) + name));
 }
 
+/** `status` is `valid` (with `value`), `invalid`, or `unavailable` if the read itself rejected. */
 async function readItem(storage, uid, name) {
+  let text;
   try {
-    const text = await storage.getItem(getUserKeyPrefix(uid) + name);
-    return { name, isReadable: true, value: parseItem(name, text) };
+    text = await storage.getItem(getUserKeyPrefix(uid) + name);
+    return { name, status: 'valid', value: parseItem(name, text) };
   } catch {
-    return { name, isReadable: false };
+    return { name, status: text === undefined ? 'unavailable' : 'invalid' };
   }
 }
 
 /**
  * Reads each of the user's items on its own, so that an unreadable one takes no other with it.
  * Resolves with `data` (each readable item by name, and the queue as `entries`) and
- * `unreadableNames`.
+ * `unreadableNames`. If the read of an entry rejects, `isQueueUnavailable` is true and the whole
+ * queue is left in storage for the next start, since later entries may depend on that one.
  */
 export async function readUserData(storage, uid) {
   const names = await listItemNames(storage, uid);
-  const items = await Promise.all(names.map((name) => readItem(storage, uid, name)));
-  const readableItems = items.filter((item) => item.isReadable);
-  const unreadableItems = items.filter((item) => !item.isReadable);
+  const allItems = await Promise.all(names.map((name) => readItem(storage, uid, name)));
+  const isQueueUnavailable = allItems.some(
+    (item) => isEntryItem(item) && item.status === 'unavailable',
+  );
+  const items = isQueueUnavailable ? allItems.filter((item) => !isEntryItem(item)) : allItems;
+  const readableItems = items.filter((item) => item.status === 'valid');
+  const unreadableItems = items.filter((item) => item.status !== 'valid');
 
   const entries = readableItems
     .filter(isEntryItem)
@@ -42,6 +49,7 @@ export async function readUserData(storage, uid) {
     data: { ...Object.fromEntries(otherItems.map(({ name, value }) => [name, value])), entries },
     unreadableNames: unreadableItems.map((item) => item.name),
     lostChangeCount: unreadableItems.filter(isEntryItem).length,
+    isQueueUnavailable,
   };
 }
 

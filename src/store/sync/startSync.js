@@ -3,29 +3,31 @@ import { selectUid } from '../selectors/sessionSelectors';
 import { setPendingInviteCode } from '../slices/deviceSlice';
 import { clockRead } from '../slices/environmentSlice';
 import { connectionChanged, userChanged, userDataRestored } from '../slices/events';
-import { storageWriteFailed, unreadableDataFound } from '../slices/noticesSlice';
+import { queueReadFailed, storageWriteFailed, unreadableDataFound } from '../slices/noticesSlice';
 import { startStorageWriter } from '../storage/storageWriter';
 import { clearCachedPlan, readUserData } from '../storage/userStorage';
 import { startPlanSubscription } from './planSubscription';
 import { startQueueRunner } from './queueRunner';
 import { bindToSignal, runForEachKey, waitForState } from './watchState';
 
-const EMPTY_STORAGE = { data: { entries: [] }, unreadableNames: [], lostChangeCount: 0 };
+const UNAVAILABLE_STORAGE = {
+  data: { entries: [] },
+  unreadableNames: [],
+  isQueueUnavailable: true,
+};
 
 async function runUserSession(context) {
   const { dispatch, services, uid, signal } = context;
-  const { data, unreadableNames, lostChangeCount } = await readUserData(
+  const { data, unreadableNames, lostChangeCount, isQueueUnavailable } = await readUserData(
     services.storage,
     uid,
-  ).catch(() => {
-    dispatch(storageWriteFailed());
-    return EMPTY_STORAGE;
-  });
+  ).catch(() => UNAVAILABLE_STORAGE);
   dispatch(userDataRestored(data));
   if (signal.aborted) return;
 
   const flushStorage = startStorageWriter(context, unreadableNames);
   if (unreadableNames.length > 0) dispatch(unreadableDataFound(lostChangeCount));
+  if (isQueueUnavailable) dispatch(queueReadFailed());
   startPlanSubscription(context);
   startQueueRunner({ ...context, flushStorage });
 }
@@ -63,6 +65,16 @@ function subscribeToResume({ dispatch, services }) {
   return services.appState.subscribeToResume(() => dispatch(clockRead(services.clock.getNow())));
 }
 
+// An exported file stays in the app's cache for its recipient, and can hold both members' data.
+function deleteExportsOnMemberChange({ store, dispatch, services, signal }) {
+  runForEachKey(
+    store,
+    (state) => [selectUid(state), state.server.plan?.household.memberIds].join(),
+    () => services.share.deleteFiles().catch(() => dispatch(storageWriteFailed())),
+    signal,
+  );
+}
+
 async function connectServices(context) {
   const { store, signal } = context;
   await waitForState(store, (state) => state.device._persist.rehydrated, { signal });
@@ -77,6 +89,7 @@ async function connectServices(context) {
     const unsubscribe = subscribe(context);
     signal.addEventListener('abort', () => unsubscribe());
   }
+  deleteExportsOnMemberChange(context);
   runForEachKey(
     store,
     selectUid,

@@ -16,11 +16,11 @@ export function createRefusal(reason, details = {}) {
 export const enqueue = (content) => (dispatch, getState, services) => {
   const state = getState();
   const previousSequence = state.queue.entries.at(-1)?.sequence ?? 0;
+  // The time orders the entry after those that a failed read has left in storage.
+  const sequence = Math.max(previousSequence + 1, services.clock.getNow());
   // The JSON round trip drops undefined values, which Firestore rejects, and makes the entry equal
   // to the one that a restart reads back.
-  const entry = JSON.parse(
-    JSON.stringify({ ...content, id: services.ids.createId(), sequence: previousSequence + 1 }),
-  );
+  const entry = JSON.parse(JSON.stringify({ ...content, id: services.ids.createId(), sequence }));
   dispatch(entryQueued({ entry, isOffline: selectIsOffline(state) }));
   return entry.id;
 };

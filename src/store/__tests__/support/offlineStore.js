@@ -7,9 +7,10 @@ export const USER_PREFIX = 'twoward/user/dana/';
 
 /**
  * Cold-starts a store with no connection on the version 1 fixture. `editItems(items)` may change
- * the fixture first; it receives the user's values by item name.
+ * the fixture first; it receives the user's values by item name. A read of the item
+ * `failingItemName` rejects.
  */
-export async function openOfflineStore({ editItems, storedTexts = {} } = {}) {
+export async function openOfflineStore({ editItems, storedTexts = {}, failingItemName } = {}) {
   const storedData = structuredClone(storedDataV1);
   const userItems = Object.entries(storedData).map(([key, item]) => [
     key.replace(USER_PREFIX, ''),
@@ -19,6 +20,9 @@ export async function openOfflineStore({ editItems, storedTexts = {} } = {}) {
   const texts = Object.entries(storedData).map(([key, item]) => [key, JSON.stringify(item)]);
 
   const storage = createMemoryStorage(new Map([...texts, ...Object.entries(storedTexts)]));
+  const { getItem } = storage;
+  storage.getItem = (key) =>
+    key === USER_PREFIX + failingItemName ? Promise.reject(new Error('I/O error')) : getItem(key);
   // With no connection, Auth does not answer and nothing else is asked of the backend.
   const auth = { subscribe: () => () => {} };
   const services = { ...createMemoryServices({ storage, isConnected: false }), auth };

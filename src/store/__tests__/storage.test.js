@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '../../../dev/memoryServices';
 import * as api from '..';
 import { entryRefused, partnerLeft, userChanged } from '../slices/events';
+import { privateSnapshotReceived } from '../slices/serverSlice';
 import { readUserData } from '../storage/userStorage';
 import { calculateBackoffMs } from '../sync/queueRunner';
 import { getIds, openOfflineStore, USER_PREFIX } from './support/offlineStore';
@@ -101,6 +102,22 @@ test('an edit stores only its own entry', async () => {
   const names = await listWrittenNames(await openOfflineStore(), api.deleteAccount('dana401k'));
 
   expect(names).toEqual([expect.stringMatching(/^queue\//)]);
+});
+
+test('a private snapshot is stored without rewriting the other decisions', async () => {
+  const names = await listWrittenNames(
+    await openOfflineStore(),
+    privateSnapshotReceived({ decisionId: 'second', snapshot: { accounts: [] } }),
+  );
+
+  expect(names).toEqual(['privateSnapshot/second']);
+});
+
+test('stored decisions are removed with an unreadable plan', async () => {
+  const app = await openOfflineStore({ storedTexts: { [`${USER_PREFIX}plan`]: 'not JSON' } });
+  await app.flushStorage();
+
+  expect([...app.services.storage.items.keys()].join()).not.toContain('decision');
 });
 
 test('the partner preview is not stored', async () => {

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { isHolderInPlan } from '../../../functions/shared/holders';
 import { redactAccounts } from '../../../functions/shared/redactAccounts';
+import { compareText } from '../../utils/compareText';
 import { createStableSelector } from './createStableSelector';
 import {
   selectIsSharing,
@@ -16,7 +17,7 @@ const EMPTY_SUMMARY = redactAccounts([], []);
 
 function sortByName(recordsById) {
   return Object.values(recordsById).sort(
-    (left, right) => left.name.localeCompare(right.name) || left.id.localeCompare(right.id),
+    (left, right) => compareText(left.name, right.name) || compareText(left.id, right.id),
   );
 }
 

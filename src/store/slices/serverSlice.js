@@ -35,10 +35,11 @@ export const serverSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(userDataRestored, (state, { payload: { plan, decisions, sync } }) => {
+      .addCase(userDataRestored, (state, { payload }) => {
+        const { plan, decisions, privateSnapshots = {}, sync } = payload;
         state.isLoaded = plan !== undefined;
-        state.plan = plan ? { ...plan, decisions: decisions?.records ?? {} } : null;
-        state.privateSnapshots = decisions?.privateSnapshots ?? {};
+        state.plan = plan ? { ...plan, decisions } : null;
+        state.privateSnapshots = privateSnapshots;
         state.lastSyncedAt = sync?.lastSyncedAt ?? null;
       })
       .addCase(planReceived, (state, { payload }) => {

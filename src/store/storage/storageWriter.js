@@ -2,7 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { createStableSelector } from '../selectors/createStableSelector';
 import { storageWriteFailed } from '../slices/noticesSlice';
-import { ENTRY_ITEM_PREFIX, getUserKeyPrefix, serializeItem } from './storedFormat';
+import {
+  DECISION_ITEM_PREFIX,
+  ENTRY_ITEM_PREFIX,
+  getUserKeyPrefix,
+  serializeItem,
+  SNAPSHOT_ITEM_PREFIX,
+} from './storedFormat';
 import { removeItems } from './userStorage';
 
 const selectServerPlan = (state) => state.server.plan;
@@ -13,9 +19,15 @@ const selectPlanItem = createStableSelector([selectServerPlan], (plan) => {
   return planItem;
 });
 
-const selectDecisionsItem = createSelector(
+const listPrefixedItems = (prefix, valuesById) =>
+  Object.entries(valuesById).map(([id, value]) => [prefix + id, value]);
+
+const selectDecisionItems = createSelector(
   [(state) => state.server.plan?.decisions, (state) => state.server.privateSnapshots],
-  (records = {}, privateSnapshots) => ({ records, privateSnapshots }),
+  (decisions = {}, privateSnapshots) => [
+    ...listPrefixedItems(DECISION_ITEM_PREFIX, decisions),
+    ...listPrefixedItems(SNAPSHOT_ITEM_PREFIX, privateSnapshots),
+  ],
 );
 
 const selectPreferencesItem = createStableSelector(
@@ -39,14 +51,15 @@ const selectStoredItems = createSelector(
   [
     (state) => state.queue.entries,
     (state) => (state.server.isLoaded ? selectPlanItem(state) : undefined),
-    selectDecisionsItem,
+    selectDecisionItems,
     selectPreferencesItem,
     selectSyncItem,
   ],
-  (entries, plan, decisions, preferences, sync) =>
+  (entries, plan, decisionItems, preferences, sync) =>
     new Map([
       ...entries.map((entry) => [ENTRY_ITEM_PREFIX + entry.id, entry]),
-      ...Object.entries({ plan, decisions, preferences, sync }),
+      ...decisionItems,
+      ...Object.entries({ plan, preferences, sync }),
     ]),
 );
 

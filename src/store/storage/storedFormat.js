@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const KEY_PREFIX = 'twoward/';
 export const STORAGE_VERSION = 1;
 export const ENTRY_ITEM_PREFIX = 'queue/';
+// Each decision and each private snapshot is its own item: Android cannot read an item above 2 MB.
+export const DECISION_ITEM_PREFIX = 'decision/';
+export const SNAPSHOT_ITEM_PREFIX = 'privateSnapshot/';
 
 export function getUserKeyPrefix(uid) {
   return `${KEY_PREFIX}user/${uid}/`;
@@ -27,10 +30,6 @@ const ITEM_SCHEMAS = {
       partnerSummary: objectSchema.nullable(),
     })
     .nullable(),
-  decisions: z.object({
-    records: createCollectionSchema({ scenarioSnapshot: objectSchema }),
-    privateSnapshots: z.record(z.string(), objectSchema.nullable()),
-  }),
   preferences: z.object({
     activeScenarioId: z.string().nullable(),
     draftRetireAges: agesSchema,
@@ -64,13 +63,20 @@ const entrySchema = z.union([
   }),
 ]);
 
+const SCHEMAS_BY_PREFIX = {
+  [ENTRY_ITEM_PREFIX]: entrySchema,
+  [DECISION_ITEM_PREFIX]: z.looseObject({ id: z.string(), scenarioSnapshot: objectSchema }),
+  [SNAPSHOT_ITEM_PREFIX]: objectSchema.nullable(),
+};
+
 export function serializeItem(value) {
   return JSON.stringify({ version: STORAGE_VERSION, value });
 }
 
 /** Returns the value of the item `name`. Throws if `text` has another version or shape. */
 export function parseItem(name, text) {
-  const valueSchema = name.startsWith(ENTRY_ITEM_PREFIX) ? entrySchema : ITEM_SCHEMAS[name];
+  const prefix = name.slice(0, name.indexOf('/') + 1);
+  const valueSchema = SCHEMAS_BY_PREFIX[prefix] ?? ITEM_SCHEMAS[name];
   const itemSchema = z.object({ version: z.literal(STORAGE_VERSION), value: valueSchema });
   return itemSchema.parse(JSON.parse(text)).value;
 }

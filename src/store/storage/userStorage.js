@@ -1,6 +1,23 @@
-import { ENTRY_ITEM_PREFIX, getUserKeyPrefix, parseItem } from './storedFormat';
+import {
+  DECISION_ITEM_PREFIX,
+  ENTRY_ITEM_PREFIX,
+  getUserKeyPrefix,
+  parseItem,
+  SNAPSHOT_ITEM_PREFIX,
+} from './storedFormat';
 
 const isEntryItem = ({ name }) => name.startsWith(ENTRY_ITEM_PREFIX);
+const isDecisionName = (name) =>
+  name.startsWith(DECISION_ITEM_PREFIX) || name.startsWith(SNAPSHOT_ITEM_PREFIX);
+
+/** Returns the values of the `items` whose name starts with `prefix`, keyed by the rest of it. */
+function indexByName(items, prefix = '') {
+  return Object.fromEntries(
+    items
+      .filter(({ name }) => name.startsWith(prefix))
+      .map(({ name, value }) => [name.slice(prefix.length), value]),
+  );
+}
 
 async function listItemNames(storage, uid) {
   const prefix = getUserKeyPrefix(uid);
@@ -25,8 +42,8 @@ async function readItem(storage, uid, name) {
 
 /**
  * Reads each of the user's items on its own, so that an unreadable one takes no other with it.
- * Resolves with `data` (each readable item by name, and the queue as `entries`) and
- * `unreadableNames`. If the read of an entry rejects, `isQueueUnavailable` is true and the whole
+ * Resolves with the readable `data`, the `unreadableNames`, and the `orphanedNames` of decision items
+ * that have no plan. If the read of an entry rejects, `isQueueUnavailable` is true and the whole
  * queue is left in storage for the next start, since later entries may depend on that one.
  */
 export async function readUserData(storage, uid) {
@@ -43,10 +60,14 @@ export async function readUserData(storage, uid) {
     .filter(isEntryItem)
     .map((item) => item.value)
     .sort((left, right) => left.sequence - right.sequence);
-  const otherItems = readableItems.filter((item) => !isEntryItem(item));
+  const { plan, preferences, sync } = indexByName(readableItems);
+  const decisionItems = plan ? readableItems : [];
+  const decisions = indexByName(decisionItems, DECISION_ITEM_PREFIX);
+  const privateSnapshots = indexByName(decisionItems, SNAPSHOT_ITEM_PREFIX);
 
   return {
-    data: { ...Object.fromEntries(otherItems.map(({ name, value }) => [name, value])), entries },
+    data: { plan, decisions, privateSnapshots, preferences, sync, entries },
+    orphanedNames: plan ? [] : names.filter(isDecisionName),
     unreadableNames: unreadableItems.map((item) => item.name),
     lostChangeCount: unreadableItems.filter(isEntryItem).length,
     isQueueUnavailable,
@@ -58,6 +79,7 @@ export async function clearUserData(storage, uid) {
 }
 
 /** Removes the copy of the server's data, and keeps the queue for the user's next sign-in. */
-export function clearCachedPlan(storage, uid) {
-  return removeItems(storage, uid, ['plan', 'decisions']);
+export async function clearCachedPlan(storage, uid) {
+  const names = await listItemNames(storage, uid);
+  await removeItems(storage, uid, ['plan', ...names.filter(isDecisionName)]);
 }

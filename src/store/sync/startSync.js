@@ -13,19 +13,18 @@ import { bindToSignal, runForEachKey, waitForState } from './watchState';
 const UNAVAILABLE_STORAGE = {
   data: { entries: [] },
   unreadableNames: [],
+  orphanedNames: [],
   isQueueUnavailable: true,
 };
 
 async function runUserSession(context) {
   const { dispatch, services, uid, signal } = context;
-  const { data, unreadableNames, lostChangeCount, isQueueUnavailable } = await readUserData(
-    services.storage,
-    uid,
-  ).catch(() => UNAVAILABLE_STORAGE);
+  const { data, unreadableNames, orphanedNames, lostChangeCount, isQueueUnavailable } =
+    await readUserData(services.storage, uid).catch(() => UNAVAILABLE_STORAGE);
   dispatch(userDataRestored(data));
   if (signal.aborted) return;
 
-  const flushStorage = startStorageWriter(context, unreadableNames);
+  const flushStorage = startStorageWriter(context, [...unreadableNames, ...orphanedNames]);
   if (unreadableNames.length > 0) dispatch(unreadableDataFound(lostChangeCount));
   if (isQueueUnavailable) dispatch(queueReadFailed());
   startPlanSubscription(context);

@@ -26,14 +26,14 @@ export function QcdScreen() {
   const { t } = useTranslation('tools');
   const plan = useSelector(selectActivePlan);
   const today = useSelector(selectToday);
-  const { person, personSwitch } = usePersonChoice();
+  const { person, personSwitch, formKey } = usePersonChoice();
   const defaults = useMemo(() => plan && person && getQcdDefaults(plan, person), [plan, person]);
   if (!defaults) return null;
   const { iraBalance, marginalRatePct, rateYear } = defaults;
 
   return (
     <CalculatorScreen
-      key={person.id}
+      key={formKey}
       title={t('qcd.title')}
       subtitle={t('qcd.subtitle')}
       headerContent={personSwitch}

@@ -25,13 +25,13 @@ export function SeppScreen() {
   const { t } = useTranslation('tools');
   const plan = useSelector(selectActivePlan);
   const today = useSelector(selectToday);
-  const { person, personSwitch } = usePersonChoice();
+  const { person, personSwitch, formKey } = usePersonChoice();
   if (!plan || !person) return null;
   const defaults = getSeppDefaults(plan, person);
 
   return (
     <CalculatorScreen
-      key={person.id}
+      key={formKey}
       title={t('sepp.title')}
       subtitle={t('sepp.subtitle')}
       headerContent={personSwitch}

@@ -7,7 +7,8 @@ import { PersonSwitch } from '../shared/PersonSwitch';
 
 /**
  * Returns the `person` whom a calculator is for, at first the user, and the header's
- * `personSwitch`, which is undefined in a household of one.
+ * `personSwitch`, which is undefined in a household of one. `formKey` changes with `person` and
+ * with the number of people, since a prefilled value can come from a partner's account.
  */
 export function usePersonChoice() {
   const { t } = useTranslation('tools');
@@ -26,5 +27,5 @@ export function usePersonChoice() {
         onChange={setChosenId}
       />
     ) : undefined;
-  return { person, personSwitch };
+  return { person, personSwitch, formKey: `${person?.id}/${people.length}` };
 }

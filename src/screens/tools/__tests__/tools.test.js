@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../dev/jest/userActions';
-import { seedPlan } from '../../../../dev/seed';
+import { runAsUser, seedCouple, seedPlan } from '../../../../dev/seed';
 import { DANA, LUIS, PRIYA } from '../../../../dev/seed/samples';
 
 const RETIREE = {
@@ -148,4 +148,21 @@ describe('QCD', () => {
     await expectText('A QCD has to come from an IRA');
     await expectText(/^Dana can give this way from July 4, 2043/);
   });
+});
+
+it('a separation clears a balance that was prefilled from the partner’s account', async () => {
+  const account = {
+    name: 'IRA',
+    type: 'tradIra',
+    balance: 987000,
+    holder: 'partner',
+    visibility: 'full',
+  };
+  const { owner, spouse, inviteId } = await seedCouple(DANA, { ...LUIS, accounts: [account] });
+  await renderTools(owner, /Early withdrawals/);
+  await screen.findByDisplayValue(/987,000/);
+
+  await runAsUser(spouse, ({ callFunction }) => callFunction('revokeInvite', { inviteId }));
+
+  expect(await screen.findByDisplayValue(/612,400/)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../components/common';
 import { useAppTheme } from '../components/theme/useAppTheme';
+import { useNarrowLayout } from '../components/theme/useNarrowLayout';
 import { radii, spacing } from '../constants/theme';
 
 const TAB_ICONS = {
@@ -24,6 +25,7 @@ const INSET_OFFSET = Platform.OS === 'android' ? spacing.xs : -spacing.xs;
 function Tab({ name, isSelected, onPress }) {
   const { t } = useTranslation('common');
   const { colors } = useAppTheme();
+  const isNarrow = useNarrowLayout();
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'primary' : 'textSecondary';
 
@@ -45,7 +47,7 @@ function Tab({ name, isSelected, onPress }) {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        style={isSelected && styles.selectedLabel}
+        style={[isNarrow && styles.narrowLabel, isSelected && styles.selectedLabel]}
       >
         {label}
       </AppText>
@@ -87,8 +89,8 @@ export function TabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: 6, borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 5 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 5, paddingHorizontal: 2 },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -97,5 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     overflow: 'hidden',
   },
+  narrowLabel: { fontSize: 11, letterSpacing: -0.1 },
   selectedLabel: { fontWeight: '700' },
 });

@@ -4,6 +4,7 @@ import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/theme';
+import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Overlay } from './Overlay';
@@ -42,11 +43,17 @@ export function ConfirmDialog({
   const { t } = useTranslation('common');
   const size = useDialogSize();
   useAnnouncement(isVisible && title);
+  const { colors, isDark } = useAppTheme();
   if (!isVisible) return null;
 
   return (
     <Overlay>
-      <Dialog visible dismissable={!isBusy} onDismiss={onCancel} style={[styles.dialog, size]}>
+      <Dialog
+        visible
+        dismissable={!isBusy}
+        onDismiss={onCancel}
+        style={[styles.dialog, size, isDark && { borderWidth: 1, borderColor: colors.divider }]}
+      >
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <ScrollView contentContainerStyle={styles.text}>
             <AppText role="heading" variant="titleLarge">

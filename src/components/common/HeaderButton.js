@@ -30,7 +30,7 @@ export function HeaderPill({ label, accessibleName, icon, hasMenu, isWide, style
         variant="bodyStrong"
         color="onGradient"
         numberOfLines={isWide ? 2 : 1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}

@@ -17,6 +17,7 @@ export { IconButton } from './IconButton';
 export { IconContainer } from './IconContainer';
 export { InfoButton } from './InfoButton';
 export { KeyValueRow } from './KeyValueRow';
+export { LineIcon } from './LineIcon';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Metric } from './Metric';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, typography } from '../../constants/theme';
 import { AppText } from '../common';
 import { useAppTheme } from '../theme/useAppTheme';
+import { useStackedLayout } from '../theme/useStackedLayout';
 import { FieldMessage } from './FieldMessage';
 
 export const FIELD_TEXT_STYLE = { fontSize: 16, fontWeight: '500' };
@@ -10,11 +11,12 @@ export const FIELD_TEXT_STYLE = { fontSize: 16, fontWeight: '500' };
 export const FIELD_MAX_FONT_SCALE = 1.7;
 
 /**
- * Draws `label` on the outline of `children` and the message below. The label is always in this
- * position and wraps, where Paper's floating label would be truncated in a narrow column.
+ * Draws `label` on the outline of `children` and the message below. The label wraps, where Paper's
+ * floating label would be truncated in a narrow column. At large font scales it is above the outline.
  */
 export function FieldFrame({ ref, label, isFocused, children, ...messageProps }) {
   const { colors } = useAppTheme();
+  const isStacked = useStackedLayout();
   const validColor = isFocused ? 'primary' : 'textSecondary';
 
   return (
@@ -23,7 +25,7 @@ export function FieldFrame({ ref, label, isFocused, children, ...messageProps })
         aria-hidden
         variant="caption"
         color={messageProps.error ? 'signalRed' : validColor}
-        style={[styles.label, { backgroundColor: colors.surface }]}
+        style={isStacked ? styles.labelAbove : [styles.label, { backgroundColor: colors.surface }]}
       >
         {label}
       </AppText>
@@ -34,6 +36,7 @@ export function FieldFrame({ ref, label, isFocused, children, ...messageProps })
 }
 
 const styles = StyleSheet.create({
+  labelAbove: { marginBottom: spacing.xs, paddingHorizontal: spacing.xs },
   label: {
     zIndex: 1,
     alignSelf: 'flex-start',

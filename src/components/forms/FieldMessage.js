@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { AppText } from '../common';
-import { LineIcon } from '../common/LineIcon';
+import { AppText, LineIcon } from '../common';
 
 const ERROR_ICON = { name: 'alert-circle', color: 'signalRed' };
 

@@ -11,13 +11,14 @@ import { describeScenario } from '../../utils/describeScenario';
 import { getNetWorthPoints } from '../../utils/netWorthPoints';
 import { ScenarioOutcome } from '../shared/ScenarioOutcome';
 
-const SPARKLINE_WIDTHS = { regular: 100, narrow: 64 };
+const SPARKLINE_WIDTHS = { regular: 100, narrow: 64, stacked: 240 };
 
 /** Ages, spending, outcome and sparkline. A plan without accounts has only the first two. */
 export function ScenarioSummary({ plan, projection, figures }) {
   const dollarMode = useSelector(selectDollarMode);
   const isNarrow = useNarrowLayout();
   const isStacked = useStackedLayout();
+  const rowWidth = isNarrow ? SPARKLINE_WIDTHS.narrow : SPARKLINE_WIDTHS.regular;
   const hasAccounts = plan.accounts.length > 0;
 
   return (
@@ -30,7 +31,7 @@ export function ScenarioSummary({ plan, projection, figures }) {
         <Sparkline
           points={getNetWorthPoints(projection, dollarMode)}
           signal={figures.signal}
-          width={isNarrow ? SPARKLINE_WIDTHS.narrow : SPARKLINE_WIDTHS.regular}
+          width={isStacked ? SPARKLINE_WIDTHS.stacked : rowWidth}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Icon, InsetPanel } from '../../components/common';
+import { AppText, InsetPanel, LineIcon } from '../../components/common';
 import { spacing } from '../../constants/theme';
 
 // Searches from the end, since the sentence starts with a name that may contain an emphasis.
@@ -22,13 +22,13 @@ function renderEmphasized(text, emphases) {
 export function TradeOffPanel({ text, emphases }) {
   return (
     <InsetPanel color="primaryContainer" style={styles.panel}>
-      <Icon name="scale-balance" size={22} color="primary" />
+      <LineIcon name="scale-balance" size={22} color="primary" />
       <AppText style={styles.text}>{renderEmphasized(text, emphases)}</AppText>
     </InsetPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  panel: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -7,7 +7,7 @@ export function SwitchRow({ isOn, ...rowProps }) {
     <ListRow
       role="switch"
       aria-checked={isOn}
-      trailing={<SwitchIndicator isOn={isOn} />}
+      accessory={<SwitchIndicator isOn={isOn} />}
       hasChevron={false}
       {...rowProps}
     />

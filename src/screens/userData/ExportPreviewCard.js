@@ -31,7 +31,7 @@ export function ExportPreviewCard({ report: { plan, projection, dollarMode }, on
         title={name}
         subtitle={describeScenario(plan)}
         hasChevron={false}
-        trailing={<Icon name="chevron-down" size={22} />}
+        accessory={<Icon name="chevron-down" size={22} />}
         onPress={() => setIsChoosing(true)}
       />
       {plan.accounts.length > 0 && (

@@ -37,6 +37,21 @@ test('a couple', async ({ openPhone }) => {
   await captureScreen(page, 'answers-map-unsaved', { fullHeight: 1100 });
 });
 
+test('the age map in the partner preview', async ({ openPhone }) => {
+  const { owner } = await seedCouple(DANA, LUIS);
+  const page = await openPhone({ user: owner });
+  await pressButton(page, 'See what Luis sees');
+  await openAgeMap(page);
+  await captureScreen(page, 'answers-map-preview');
+});
+
+test('the age map without accounts', async ({ openPhone }) => {
+  const page = await openPhone({ user: await seedPlan({ ...PRIYA, accounts: [] }) });
+  await openTab(page, 'Scenarios');
+  await pressButton(page, 'Age map');
+  await captureScreen(page, 'answers-map-empty');
+});
+
 test('one person who runs short', async ({ openPhone }) => {
   const person = { ...PRIYA.person, displayLabel: LONG_NAME };
   const scenario = { name: 'My plan', annualSpending: 84000 };

@@ -29,6 +29,16 @@ test('offline and rebuilt data', async ({ openPhone }) => {
   await captureScreen(page, 'sync-rebuilt');
 });
 
+test('recovery from a render error', async ({ openPhone }) => {
+  const page = await openPhone({ user: await seedPlan(PRIYA) });
+  await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  // Currency formatting calls Math.sign, so the next screen with an amount throws.
+  await page.evaluate(() => delete Math.sign);
+  await openTab(page, 'Accounts');
+  await expect(getVisibleText(page, 'This screen ran into a problem')).toBeVisible();
+  await captureScreen(page, 'sync-recovery');
+});
+
 test('server fault', async ({ openPhone }) => {
   const page = await openPhone({ user: await seedPlan(DANA) });
   await failCallable(page, 'createInvite');

@@ -39,6 +39,13 @@ test('a couple', async ({ openPhone }) => {
   await captureScreen(page, 'user-data-delete-offline');
 });
 
+test('an export without accounts', async ({ openPhone }) => {
+  const page = await openPhone({ user: await seedPlan({ ...PRIYA, accounts: [] }) });
+  await openExport(page);
+  await expect(page.getByRole('button', { name: 'Add your first account' })).toBeVisible();
+  await captureScreen(page, 'export-empty');
+});
+
 test('one person with private accounts at the limits', async ({ openPhone }) => {
   const accounts = ['k401', 'rothIra', 'taxable', 'hsa', 'other'].map((type) => ({
     name: LONG_NAME,

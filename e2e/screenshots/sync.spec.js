@@ -32,9 +32,9 @@ test('offline and rebuilt data', async ({ openPhone }) => {
 test('recovery from a render error', async ({ openPhone }) => {
   const page = await openPhone({ user: await seedPlan(PRIYA) });
   await expect(page.getByTestId('net-worth-curve')).toBeVisible();
-  // Currency formatting calls Math.sign, so the next screen with an amount throws.
-  await page.evaluate(() => delete Math.sign);
-  await openTab(page, 'Accounts');
+  // Currency formatting calls Math.sign, so the Dashboard throws without it.
+  await page.addInitScript(() => delete Math.sign);
+  await page.reload();
   await expect(getVisibleText(page, 'This screen ran into a problem')).toBeVisible();
   await captureScreen(page, 'sync-recovery');
 });

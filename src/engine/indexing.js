@@ -26,24 +26,30 @@ function resolveValue(value, filingStatus, indexFactor) {
   return resolvedValue;
 }
 
+// A value that is not indexed is the same in every year, so it is resolved once per filing status.
+const fixedValuesByVersion = new Map();
+
+function resolveFixedValue(version, filingStatus) {
+  if (!fixedValuesByVersion.has(version)) fixedValuesByVersion.set(version, {});
+  const values = fixedValuesByVersion.get(version);
+  values[filingStatus] ??= resolveValue(version.value, filingStatus, 1);
+  return values[filingStatus];
+}
+
 /**
- * Returns the value of `figure` in force in `year`. Every number in an indexed value is inflated
- * from the value's own tax year, so rates belong in a separate, fixed figure.
+ * Returns the value of `figure` in force in `year`, which must not be mutated. Every number in an
+ * indexed value is inflated from the value's own tax year, so rates belong in a fixed figure.
  */
 export function resolveFigure(figure, { year, filingStatus, inflationPct }) {
-  let version = figure;
-  for (const change of figure.changes ?? []) {
-    if (change.taxYear <= year) version = change;
-  }
-  const indexFactor = version.isIndexed
-    ? calculateIndexFactor(version.taxYear, year, inflationPct)
-    : 1;
+  const version = figure.changes?.filter(({ taxYear }) => taxYear <= year).pop() ?? figure;
+  if (!version.isIndexed) return resolveFixedValue(version, filingStatus);
+  const indexFactor = calculateIndexFactor(version.taxYear, year, inflationPct);
   return resolveValue(version.value, filingStatus, indexFactor);
 }
 
 /** Applies `resolveFigure` to every figure of a `{ name: figure }` map. */
 export function resolveFigures(figures, options) {
-  return Object.fromEntries(
-    Object.keys(figures).map((name) => [name, resolveFigure(figures[name], options)]),
-  );
+  const values = {};
+  for (const name in figures) values[name] = resolveFigure(figures[name], options);
+  return values;
 }

@@ -1,5 +1,6 @@
 // The simulation's own mutable copies of the plan's accounts.
 import { isHolderInPlan } from '../../../functions/shared/holders.js';
+import { clearFunds, completeFunds } from './funds';
 
 function createAccount({ type, holder, returnRate, balance = 0, costBasis = 0 }) {
   return {
@@ -14,10 +15,21 @@ function createAccount({ type, holder, returnRate, balance = 0, costBasis = 0 })
     annualMatch: 0,
     contributionEndYear: -Infinity,
     conversionTarget: null,
+    // The first year of penalty-free withdrawals from a traditional account.
+    penaltyFreeYear: 0,
     // The current year's required distribution, and the source that the account belongs to.
     rmd: 0,
     source: null,
   };
+}
+
+/** Sets what follows from the account's `holder`. A traditional account's source is set yearly. */
+export function assignHolder(account, holder, funds) {
+  const { type } = account;
+  account.holder = holder;
+  account.penaltyFreeYear = type === 'k401' ? holder.k401PenaltyFreeYear : holder.penaltyFreeYear;
+  if (!account.isTraditional)
+    account.source = type === 'rothIra' ? holder.rothAccounts : funds[type];
 }
 
 function getReturnRate(returnPct, { returnOverridePct, defaultReturnPct }) {
@@ -69,7 +81,7 @@ function assignConversionTargets(accounts) {
 }
 
 /** Returns `accounts`, implicit ones included, and the `surplusAccount` that takes a surplus. */
-export function createAccounts(records, { holders, timeline, assumptions }) {
+export function createAccounts(records, { holders, funds, timeline, assumptions }) {
   const accounts = records
     .filter((record) => isHolderInPlan(record, timeline.people))
     .map((record) => copyAccount(record, { holders, timeline, assumptions }));
@@ -79,14 +91,15 @@ export function createAccounts(records, { holders, timeline, assumptions }) {
     accounts.filter(({ type }) => type === 'taxable'),
     { type: 'taxable', holder: holders[0], returnRate: getReturnRate(null, assumptions) },
   );
+  for (const account of accounts) assignHolder(account, account.holder, funds);
   return { accounts, surplusAccount };
 }
 
+/** Records the year's contribution and match, and returns their sum. */
 function addContribution(account, inflationFactor, totals) {
   const contribution = account.annualContribution * inflationFactor;
   const match = account.annualMatch * inflationFactor;
   const { holder } = account;
-  account.balance += contribution + match;
   totals.ownContributions += contribution;
   totals.employerMatch += match;
   if (account.type === 'k401') holder.income.pretaxContribution += contribution;
@@ -94,24 +107,52 @@ function addContribution(account, inflationFactor, totals) {
   else if (account.type === 'hsa') holder.income.hsaContribution += contribution;
   else if (account.type === 'rothIra') holder.rothBasis += contribution;
   else account.costBasis += contribution;
+  return contribution + match;
 }
 
 /**
- * Sets each account's RMD from its opening balance, then adds contributions, match and growth.
- * Returns the year's totals.
+ * Sets each account's RMD from its opening balance, adds contributions, match and growth, and groups
+ * the result into `funds`. Returns the year's totals.
  */
-export function growAccounts(accounts, year, inflationFactor) {
+export function growAccounts({ accounts, holders, funds }, year, inflationFactor) {
   const totals = { ownContributions: 0, employerMatch: 0, growth: 0 };
   let totalGrowth = 0;
-  for (let index = 0; index < accounts.length; index += 1) {
+  let totalBalance = 0;
+  clearFunds(funds, holders);
+  const accountCount = accounts.length;
+  for (let index = 0; index < accountCount; index += 1) {
     const account = accounts[index];
-    if (account.isTraditional) account.rmd = account.balance / account.holder.rmdDivisor;
-    if (year < account.contributionEndYear) addContribution(account, inflationFactor, totals);
-    const { balance } = account;
+    const openingBalance = account.balance;
+    let balance = openingBalance;
+    if (year < account.contributionEndYear) {
+      balance += addContribution(account, inflationFactor, totals);
+    }
     const growth = balance * account.returnRate;
-    account.balance = balance + growth;
+    balance += growth;
+    account.balance = balance;
     totalGrowth += growth;
+    totalBalance += balance;
+
+    if (account.isTraditional) {
+      const { holder } = account;
+      const rmd = openingBalance / holder.rmdDivisor;
+      account.rmd = rmd;
+      holder.rmd += rmd;
+      if (year >= account.penaltyFreeYear) {
+        holder.traditional += balance - rmd;
+        account.source = funds.traditional;
+      } else {
+        holder.penalizedTraditional += balance;
+        account.source = funds.penalizedTraditional;
+      }
+    } else {
+      account.source.balance += balance;
+      if (account.type === 'taxable' && balance > account.costBasis) {
+        funds.unrealizedGains += balance - account.costBasis;
+      }
+    }
   }
   totals.growth = totalGrowth;
+  completeFunds(funds, holders, year, totalBalance);
   return totals;
 }

@@ -6,7 +6,7 @@ function createSource() {
   return { balance: 0, drawnShare: 0 };
 }
 
-/** Returns the household's empty sources, which `updateFunds` refills each year. */
+/** Returns the household's empty sources, which `growAccounts` refills each year. */
 export function createFunds() {
   return {
     other: createSource(),
@@ -28,30 +28,19 @@ export function createFunds() {
   };
 }
 
-function addTraditionalAccount(funds, account, year) {
-  const { holder, rmd } = account;
-  holder.rmd += rmd;
-  if (year >= (account.type === 'k401' ? holder.k401PenaltyFreeYear : holder.penaltyFreeYear)) {
-    holder.traditional += account.balance - rmd;
-    account.source = funds.traditional;
-  } else {
-    holder.penalizedTraditional += account.balance;
-    account.source = funds.penalizedTraditional;
-  }
-}
-
 /** Splits the Roth balance of a holder under 59½ into basis, recent conversions and earnings. */
 function addEarlyHolder(funds, holder, year) {
   const converted = releaseConversions(holder, year);
-  holder.roth = Math.min(holder.rothBalance, holder.rothBasis);
-  holder.recentConversions = Math.min(holder.rothBalance - holder.roth, converted);
-  holder.rothEarnings = holder.rothBalance - holder.roth - holder.recentConversions;
+  const { balance } = holder.rothAccounts;
+  holder.roth = Math.min(balance, holder.rothBasis);
+  holder.recentConversions = Math.min(balance - holder.roth, converted);
+  holder.rothEarnings = balance - holder.roth - holder.recentConversions;
   funds.penalizedTraditional.balance += holder.penalizedTraditional;
   funds.recentConversions.balance += holder.recentConversions;
   funds.rothEarnings.balance += holder.rothEarnings;
 }
 
-function clearFunds(funds, holders) {
+export function clearFunds(funds, holders) {
   funds.other.balance = 0;
   funds.taxable.balance = 0;
   funds.traditional.balance = 0;
@@ -67,39 +56,18 @@ function clearFunds(funds, holders) {
     holder.rmd = 0;
     holder.traditional = 0;
     holder.penalizedTraditional = 0;
-    holder.rothBalance = 0;
+    holder.rothAccounts.balance = 0;
     holder.recentConversions = 0;
     holder.rothEarnings = 0;
   }
 }
 
-/**
- * Groups the money that is left after growth and RMDs into sources, and sets each holder's part of
- * those sources whose tax depends on the holder.
- */
-export function updateFunds({ funds, accounts, holders }, year) {
-  clearFunds(funds, holders);
-  let totalBalance = 0;
-  for (let index = 0; index < accounts.length; index += 1) {
-    const account = accounts[index];
-    const { type, balance } = account;
-    totalBalance += balance;
-    if (account.isTraditional) {
-      addTraditionalAccount(funds, account, year);
-    } else if (type === 'rothIra') {
-      account.holder.rothBalance += balance;
-      account.source = account.holder.rothAccounts;
-    } else {
-      account.source = funds[type];
-      account.source.balance += balance;
-      if (type === 'taxable' && balance > account.costBasis)
-        funds.unrealizedGains += balance - account.costBasis;
-    }
-  }
+/** Adds each holder's part to the sources whose tax depends on the holder, and sets the totals. */
+export function completeFunds(funds, holders, year, totalBalance) {
   for (let index = 0; index < holders.length; index += 1) {
     const holder = holders[index];
     if (year < holder.penaltyFreeYear) addEarlyHolder(funds, holder, year);
-    else holder.roth = holder.rothBalance;
+    else holder.roth = holder.rothAccounts.balance;
     funds.rmd += holder.rmd;
     funds.traditional.balance += holder.traditional;
     funds.roth.balance += holder.roth;
@@ -143,7 +111,8 @@ export function applyRothWithdrawals(funds, holders) {
         holder.recentConversions * funds.recentConversions.drawnShare +
         holder.rothEarnings * funds.rothEarnings.drawnShare;
     }
-    holder.rothAccounts.drawnShare = amount === 0 ? 0 : Math.min(1, amount / holder.rothBalance);
+    holder.rothAccounts.drawnShare =
+      amount === 0 ? 0 : Math.min(1, amount / holder.rothAccounts.balance);
     if (amount > 0) recordRothWithdrawal(holder, amount);
   }
 }

@@ -27,8 +27,7 @@ export function createHolder(person, personIndex) {
     rmdDivisor: Infinity,
     income: null,
     rmd: 0,
-    rothBalance: 0,
-    rothAccounts: { drawnShare: 0 },
+    rothAccounts: { balance: 0, drawnShare: 0 },
     // The holder's part of the sources of the same names in funds.js.
     traditional: 0,
     penalizedTraditional: 0,

@@ -2,7 +2,13 @@ import { getRmdDivisor } from '../lifeTables';
 import { calculatePayrollTax, calculateTaxes } from '../tax';
 import { createWageIncome } from '../tax/income';
 
-const NO_PAY = { wages: 0, payrollTax: 0, wageTax: 0, takeHomePay: 0, unfundedContributions: 0 };
+export const NO_PAY = {
+  wages: 0,
+  payrollTax: 0,
+  wageTax: 0,
+  takeHomePay: 0,
+  unfundedContributions: 0,
+};
 
 /**
  * Returns the year's input to `calculateTaxes` with wages only, and sets each holder's `income` and
@@ -44,7 +50,6 @@ function limitDeductionsToWages(people) {
 export function calculatePay(taxRules, income, ownContributions) {
   let wages = 0;
   for (let index = 0; index < income.people.length; index += 1) wages += income.people[index].wages;
-  if (wages === 0 && ownContributions === 0) return NO_PAY;
   limitDeductionsToWages(income.people);
   const { federalTax, stateTax } = calculateTaxes(taxRules, income);
   const wageTax = federalTax + (stateTax ?? 0);
@@ -68,7 +73,7 @@ export function getBenefitFactor({ benefitCut }, year, inflationFactor) {
 /** Adds the year's benefits to the holders' `income`, and returns the household's total. */
 export function addSocialSecurity(simulation, year, inflationFactor) {
   const { holders, benefits, timeline } = simulation;
-  const { people } = benefits[year - timeline.startYear];
+  const people = benefits[year - timeline.startYear];
   const factor = getBenefitFactor(simulation, year, inflationFactor);
   let total = 0;
   for (let index = 0; index < holders.length; index += 1) {

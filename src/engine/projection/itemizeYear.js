@@ -92,7 +92,7 @@ function itemizeMedicare(simulation, { year, holders, rules, medicareCost }) {
 }
 
 function itemizeSocialSecurity(simulation, { year, holders, inflationFactor }) {
-  const { people } = simulation.benefits[year - simulation.timeline.startYear];
+  const people = simulation.benefits[year - simulation.timeline.startYear];
   const factor = getBenefitFactor(simulation, year, inflationFactor);
   return holders.map(({ person, personIndex, income }) => {
     const { own, spousal, survivor, withheld, monthCount } = people[personIndex];

@@ -8,7 +8,8 @@ function createAmountsByType() {
 
 function applyWithdrawals(accounts) {
   const withdrawals = createAmountsByType();
-  for (let index = 0; index < accounts.length; index += 1) {
+  const accountCount = accounts.length;
+  for (let index = 0; index < accountCount; index += 1) {
     const account = accounts[index];
     const {
       rmd,
@@ -41,13 +42,16 @@ export function summarizeAccounts(accounts) {
   const balances = createAmountsByType();
   let netWorth = 0;
   let unrealizedGains = 0;
-  for (let index = 0; index < accounts.length; index += 1) {
+  const accountCount = accounts.length;
+  for (let index = 0; index < accountCount; index += 1) {
     const account = accounts[index];
     const { type, balance } = account;
     if (balance === 0) continue;
     balances[type] += balance;
     netWorth += balance;
-    if (type === 'taxable') unrealizedGains += Math.max(0, balance - account.costBasis);
+    if (type === 'taxable' && balance > account.costBasis) {
+      unrealizedGains += balance - account.costBasis;
+    }
   }
   return { balances, netWorth, unrealizedGains };
 }

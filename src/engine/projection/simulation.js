@@ -1,6 +1,6 @@
 // A simulation is the mutable state of one projection, advanced a year at a time.
 import { createBenefitSchedule } from '../socialSecurity/schedule';
-import { createAccounts } from './accounts';
+import { assignHolder, createAccounts } from './accounts';
 import { resolveAssumptions } from './assumptions';
 import { createCashFlows } from './cashFlows';
 import { createFunds } from './funds';
@@ -19,8 +19,10 @@ export function createSimulation(plan) {
   const timeline = createTimeline(plan);
   const { people, firstDeath, startYear, endYear } = timeline;
   const holders = people.map(createHolder);
+  const funds = createFunds();
   const { accounts, surplusAccount } = createAccounts(plan.accounts ?? [], {
     holders,
+    funds,
     timeline,
     assumptions,
   });
@@ -28,9 +30,12 @@ export function createSimulation(plan) {
     assumptions,
     timeline,
     holders,
+    // The earliest retirement and the latest Medicare start among the living holders.
+    firstRetirementYear: Math.min(...people.map((person) => person.retirementYear)),
+    lastMedicareStartYear: Math.max(...holders.map((holder) => holder.medicareStartYear)),
     accounts,
     surplusAccount,
-    funds: createFunds(),
+    funds,
     netWorth: summarizeAccounts(accounts).netWorth,
     cashFlows: createCashFlows(plan.cashFlows ?? [], timeline),
     benefits: createBenefitSchedule({
@@ -52,8 +57,10 @@ function transferToSurvivor(simulation) {
   const { assumptions, holders, timeline } = simulation;
   const survivor = holders[1 - timeline.firstDeath.personIndex];
   inheritRothHistory(survivor, holders[timeline.firstDeath.personIndex]);
-  for (const account of simulation.accounts) account.holder = survivor;
+  for (const account of simulation.accounts) assignHolder(account, survivor, simulation.funds);
   simulation.holders = [survivor];
+  simulation.firstRetirementYear = survivor.person.retirementYear;
+  simulation.lastMedicareStartYear = survivor.medicareStartYear;
   simulation.spendingShare = assumptions.survivorSpendingPct / 100;
   simulation.getRules = getRulesReader(assumptions, 'single', 1);
 }

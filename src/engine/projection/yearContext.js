@@ -1,17 +1,10 @@
 import { calculateTaxes } from '../tax';
 import { growAccounts } from './accounts';
 import { addCashFlows } from './cashFlows';
-import { updateFunds, updateWithdrawalIncome } from './funds';
+import { updateWithdrawalIncome } from './funds';
 import { calculateMedicareCost, createMarketplaceCoverage } from './healthCosts';
-import { addSocialSecurity, calculatePay, createIncome } from './income';
+import { addSocialSecurity, calculatePay, createIncome, NO_PAY } from './income';
 import { allocateConventional, calculateRooms } from './strategies';
-
-function hasRetiree(holders, year) {
-  for (let index = 0; index < holders.length; index += 1) {
-    if (year >= holders[index].person.retirementYear) return true;
-  }
-  return false;
-}
 
 /**
  * Grows the accounts through `year`, and returns everything about that year that does not depend on
@@ -23,8 +16,11 @@ export function openYear(simulation, year) {
   const inflationFactor = (1 + assumptions.inflationPct / 100) ** (year - timeline.startYear);
 
   const income = createIncome(holders, year, inflationFactor);
-  const deposits = growAccounts(simulation.accounts, year, inflationFactor);
-  const pay = calculatePay(rules.tax, income, deposits.ownContributions);
+  const deposits = growAccounts(simulation, year, inflationFactor);
+  const pay =
+    year < timeline.fullRetirementYear
+      ? calculatePay(rules.tax, income, deposits.ownContributions)
+      : NO_PAY;
   const ssIncome = addSocialSecurity(simulation, year, inflationFactor);
   const cashFlows = addCashFlows(simulation, year, inflationFactor);
   if (year === timeline.startYear) {
@@ -32,7 +28,8 @@ export function openYear(simulation, year) {
     simulation.openingReturn = { year, magi, getRules };
   }
 
-  updateFunds(simulation, year);
+  const hasRetiree = year >= simulation.firstRetirementYear;
+  const mayBuyCoverage = hasRetiree && year <= simulation.lastMedicareStartYear;
   const context = {
     year,
     inflationFactor,
@@ -49,8 +46,10 @@ export function openYear(simulation, year) {
       ssIncome + cashFlows.pension + cashFlows.taxableIncome + cashFlows.taxFreeIncome,
     payAfterExpenses: pay.takeHomePay - cashFlows.expense,
     spending: assumptions.annualSpending * simulation.spendingShare * inflationFactor,
-    hasRetiree: hasRetiree(holders, year),
-    coverage: createMarketplaceCoverage(simulation, rules.health, year, inflationFactor),
+    hasRetiree,
+    coverage: mayBuyCoverage
+      ? createMarketplaceCoverage(simulation, rules.health, year, inflationFactor)
+      : null,
     medicareCost: calculateMedicareCost(simulation, year),
     isConverting: assumptions.strategy === 'rothLadder' && year >= timeline.firstRetirementYear,
     isFilling: assumptions.strategy === 'bracketFill',

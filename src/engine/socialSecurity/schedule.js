@@ -1,4 +1,4 @@
-import { getBirthYear, MONTHS_PER_YEAR } from '../dates';
+import { getBirthYear, getYearOfMonth, MONTHS_PER_YEAR } from '../dates';
 import { applyEarningsTest } from './earningsTest';
 import { createClaimant, getMonthAtAge } from './formulas';
 import { createBenefitPeriods, sumBenefits } from './periods';
@@ -15,8 +15,33 @@ export function createTestedPeriods({ people, claimants, deaths, startYear }) {
   };
 }
 
+/** Returns the years whose benefits can differ from those of the year before. */
+function findChangeYears(periods, withheldByYear) {
+  const eventYears = [...withheldByYear.keys()];
+  for (const personPeriods of periods) {
+    for (const { startMonth, endMonth } of personPeriods) {
+      eventYears.push(getYearOfMonth(startMonth), getYearOfMonth(endMonth));
+    }
+  }
+  const changeYears = new Set(eventYears);
+  for (const year of eventYears) changeYears.add(year + 1);
+  return changeYears;
+}
+
+function sumYearBenefits(periods, year, withheld) {
+  const fromMonth = year * MONTHS_PER_YEAR;
+  return periods.map((personPeriods, index) => {
+    const benefits = sumBenefits(personPeriods, fromMonth, fromMonth + MONTHS_PER_YEAR);
+    if (withheld) {
+      benefits.withheld = withheld[index];
+      benefits.total -= withheld[index];
+    }
+    return benefits;
+  });
+}
+
 /**
- * Returns one entry per year, `{ year, total, people }`, in today's dollars. A person's entry has
+ * Returns, for each year, an array with an entry per person in today's dollars. An entry has
  * `own`, `spousal`, `survivor` (the last two are additions to `own`), `withheld`, their net
  * `total`, and `monthCount`. `salary` counts in the years before `retirementYear`. The deceased is
  * paid through `firstDeath.year`, and the survivor rule applies from the next January.
@@ -33,22 +58,14 @@ export function createBenefitSchedule({ people, firstDeath, startYear, endYear }
   );
   const { periods, withheldByYear } = createTestedPeriods({ people, claimants, deaths, startYear });
 
+  const changeYears = findChangeYears(periods, withheldByYear);
   const schedule = [];
+  let benefits = null;
   for (let year = startYear; year <= endYear; year += 1) {
-    const fromMonth = year * MONTHS_PER_YEAR;
-    const withheld = withheldByYear.get(year);
-    const benefitsByPerson = [];
-    let total = 0;
-    for (let index = 0; index < periods.length; index += 1) {
-      const benefits = sumBenefits(periods[index], fromMonth, fromMonth + MONTHS_PER_YEAR);
-      if (withheld) {
-        benefits.withheld = withheld[index];
-        benefits.total -= withheld[index];
-      }
-      total += benefits.total;
-      benefitsByPerson.push(benefits);
+    if (benefits === null || changeYears.has(year)) {
+      benefits = sumYearBenefits(periods, year, withheldByYear.get(year));
     }
-    schedule.push({ year, total, people: benefitsByPerson });
+    schedule.push(benefits);
   }
   return schedule;
 }

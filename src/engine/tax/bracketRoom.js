@@ -7,7 +7,7 @@ const MAX_ITERATION_COUNT = 40;
 
 /** Returns the taxable income at the top of the 12% bracket of the federal `figures`. */
 export function getTargetBracketTop(figures) {
-  return figures.brackets.thresholds[TARGET_BRACKET_INDEX + 1];
+  return figures.brackets[TARGET_BRACKET_INDEX].limit;
 }
 
 /** Returns ordinary taxable income, not floored at 0, less the top of the target bracket. */

@@ -1,4 +1,4 @@
-import { applyBrackets, applyGainBrackets, calculateBracketTax } from './brackets';
+import { applyBrackets, applyGainBrackets } from './brackets';
 import { recordContributions, recordGrossIncome } from './income';
 import { applyCredit, applyRate, finalizeTaxableIncome } from './operations';
 
@@ -55,7 +55,7 @@ function calculateRegularTax(figures, ordinaryTaxableIncome, taxableIncome, reco
   if (gainsTax === 0) return ordinaryTax;
 
   const stackedTax = ordinaryTax + gainsTax;
-  const excessTax = stackedTax - calculateBracketTax(figures.brackets, taxableIncome);
+  const excessTax = stackedTax - applyBrackets(figures.brackets, taxableIncome, null);
   return excessTax > 0 ? applyCredit(stackedTax, 'gainsTaxCap', excessTax, recorder) : stackedTax;
 }
 

@@ -1,16 +1,16 @@
 import federalData from '../data/federal.json';
 import noIncomeTaxData from '../data/states/noIncomeTax.json';
 import { resolveFigures } from '../indexing';
-import { createBracketTable } from './brackets';
+import { createBrackets } from './brackets';
 import { TAXING_STATES } from './states';
 
 function resolveJurisdiction(data, options) {
   const figures = resolveFigures(data.figures, options);
   if (figures.bracketRates) {
-    figures.brackets = createBracketTable(figures.bracketThresholds, figures.bracketRates);
+    figures.brackets = createBrackets(figures.bracketThresholds, figures.bracketRates);
   }
   if (figures.gainRates) {
-    figures.gainBrackets = createBracketTable(figures.gainThresholds, figures.gainRates);
+    figures.gainBrackets = createBrackets(figures.gainThresholds, figures.gainRates);
   }
   return figures;
 }

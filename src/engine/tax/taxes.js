@@ -1,4 +1,4 @@
-import { findBracketIndex } from './brackets';
+import { findTier } from './brackets';
 import { calculateFederalTax } from './federalTax';
 import { createPersonIncome, summarizeIncome } from './income';
 import { calculateStateTax } from './stateTax';
@@ -38,8 +38,7 @@ export function itemizeTaxes(rules, income) {
 export function calculateMarginalRate(rules, income) {
   const { ordinaryTaxableIncome } = calculateTaxes(rules, income);
   if (ordinaryTaxableIncome === 0) return 0;
-  const { brackets } = rules.federal;
-  return brackets.rates[findBracketIndex(brackets, ordinaryTaxableIncome)];
+  return findTier(rules.federal.brackets, ordinaryTaxableIncome).rate;
 }
 
 /**

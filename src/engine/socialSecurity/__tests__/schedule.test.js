@@ -6,7 +6,7 @@ const spouse = { birthDate: '1970-06-15', piaMonthly: 1000, claimAge: 62 };
 
 function getBenefits(year, people, firstDeath = null) {
   const schedule = createBenefitSchedule({ people, firstDeath, startYear: 2027, endYear: 2070 });
-  return schedule[year - 2027].people;
+  return schedule[year - 2027];
 }
 
 describe('claiming', () => {

@@ -1,4 +1,4 @@
-import { applyBrackets, calculateBracketTax } from '../brackets';
+import { applyBrackets } from '../brackets';
 import { calculateInvestmentShare, SENIOR_AGE, sumRetirementIncome } from '../income';
 import { applyCredit, applyDeduction, applyExemptions, finalizeTaxableIncome } from '../operations';
 
@@ -62,8 +62,8 @@ function calculateSpouseAdjustment(rules, taxReturn, taxableIncome, jointTax) {
 
   const { brackets, spouseAdjustmentCap } = rules.state;
   const separateTax =
-    calculateBracketTax(brackets, smallerIncome) +
-    calculateBracketTax(brackets, taxableIncome - smallerIncome);
+    applyBrackets(brackets, smallerIncome, null) +
+    applyBrackets(brackets, taxableIncome - smallerIncome, null);
   return Math.min(spouseAdjustmentCap, jointTax - separateTax);
 }
 

@@ -31,7 +31,7 @@ test('offline and rebuilt data', async ({ openPhone }) => {
 
 test('recovery from a render error', async ({ openPhone }) => {
   const page = await openPhone({ user: await seedPlan(PRIYA) });
-  await expect(page.getByTestId('net-worth-curve')).toBeVisible();
+  await expect(getCurve(page)).toBeVisible();
   // Currency formatting calls Math.sign, so the Dashboard throws without it.
   await page.addInitScript(() => delete Math.sign);
   await page.reload();

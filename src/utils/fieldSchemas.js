@@ -15,18 +15,18 @@ function createParsedSchema(typeName, { emptyValue, requiredMessage }, findValue
     .optional()
     .transform((formValue, context) => {
       const { value, error } = parseFormValue(VALUE_TYPES[typeName], formValue);
-      const reject = (message) => {
+      const rejectValue = (message) => {
         context.addIssue({ code: 'custom', message });
         return z.NEVER;
       };
 
-      if (error) return reject(getMessage(error));
+      if (error) return rejectValue(getMessage(error));
       if (value === null) {
         if (emptyValue !== undefined) return emptyValue;
-        return reject(requiredMessage ?? getMessage(`required.${typeName}`));
+        return rejectValue(requiredMessage ?? getMessage(`required.${typeName}`));
       }
       const valueError = findValueError?.(value);
-      return valueError ? reject(valueError) : value;
+      return valueError ? rejectValue(valueError) : value;
     });
 }
 

@@ -13,7 +13,7 @@ const MAX_PLAUSIBLE_BENEFIT = 6000;
 const getMessage = (key, values) => i18n.t(`onboarding:socialSecurity.errors.${key}`, values);
 
 /** Returns `claimAge`, or the earliest age that has not passed at `currentAge`. */
-export function getUpcomingClaimAge(currentAge, claimAge = PERSON_DEFAULTS.ssClaimAge) {
+function getUpcomingClaimAge(currentAge, claimAge = PERSON_DEFAULTS.ssClaimAge) {
   return Math.min(RANGES.claimAge.max, Math.max(claimAge, currentAge ?? 0));
 }
 

@@ -16,10 +16,11 @@ import {
   selectHousehold,
   selectOwnAccounts,
 } from '../../store';
+import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { AccountFields } from './AccountFields';
 import { createAccountSchema, createDraftAccount, getAccountValues } from './accountForm';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { DeleteEffect } from './DeleteEffect';
 import { OtherAssetsChange } from './OtherAssetsChange';
 import { previewSave } from './sharingChange';
 import { VisibilityCard } from './VisibilityCard';
@@ -122,12 +123,14 @@ function AccountForm({ account, accounts, defaultReturnPct, onClose }) {
         onCancel={closeDialog}
       />
       {account && (
-        <DeleteAccountDialog
+        <DeleteRecordDialog
           isVisible={openDialog === 'delete'}
-          account={account}
+          name={account.name}
           onConfirm={confirmDelete}
           onCancel={closeDialog}
-        />
+        >
+          <DeleteEffect accountId={account.id} />
+        </DeleteRecordDialog>
       )}
     </FormScreen>
   );

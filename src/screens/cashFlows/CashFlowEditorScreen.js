@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { ConfirmDialog, HeaderButton, Notice } from '../../components/common';
+import { HeaderButton, Notice } from '../../components/common';
 import { FormScreen } from '../../components/forms';
 import { resolvePerson } from '../../engine';
 import { useHolders } from '../../hooks/useHolders';
@@ -17,6 +17,7 @@ import {
   selectPartnerPerson,
 } from '../../store';
 import { getDirection } from '../../utils/cashFlowTypes';
+import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { BasicsCard, PeriodCard } from './CashFlowFields';
 import { createCashFlowSchema, getCashFlowValues, getTemplateValues } from './cashFlowForm';
@@ -77,12 +78,9 @@ function CashFlowForm({ cashFlow, savedValues, onClose }) {
         title={t(isSharing ? 'editor.sharedInFull' : 'editor.willBeShared', names)}
         message={t('editor.sharedMessage')}
       />
-      <ConfirmDialog
+      <DeleteRecordDialog
         isVisible={isConfirmingDelete}
-        title={t('accounts:confirm.deleteTitle', { name: cashFlow?.name })}
-        message={t('accounts:confirm.deleteMessage')}
-        confirmLabel={t('common:actions.delete')}
-        isDestructive
+        name={cashFlow?.name}
         onConfirm={confirmDelete}
         onCancel={() => setIsConfirmingDelete(false)}
       />

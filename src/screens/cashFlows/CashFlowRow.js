@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { isHolderInPlan } from '../../../functions/shared/holders';
 import { AppText, PendingBadge, StatusBadge } from '../../components/common';
@@ -9,10 +8,9 @@ import { useAppTheme } from '../../components/theme/useAppTheme';
 import { radii, spacing } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { useHolders } from '../../hooks/useHolders';
-import { selectPendingRecordIds } from '../../store';
-import { describePeriod, getDuration, getSpanFractions } from '../../utils/cashFlowPeriod';
+import { useIsPending } from '../../hooks/useIsPending';
+import { describePeriod, formatCashFlowAmount, getSpanFractions } from '../../utils/cashFlowPeriod';
 import { CASH_FLOW_TYPE_ICONS } from '../../utils/cashFlowTypes';
-import { formatCurrency } from '../../utils/format';
 import { RecordRow, RowTags } from '../shared/RowParts';
 
 const BAR_HEIGHT = 6;
@@ -53,13 +51,12 @@ export function CashFlowRow({ cashFlow, planYears }) {
   const { t } = useTranslation('cashFlows');
   const navigation = useNavigation();
   const { people, currentPerson, describeHolder } = useHolders();
-  const isPending = useSelector((state) => selectPendingRecordIds(state).includes(cashFlow.id));
+  const isPending = useIsPending(cashFlow.id);
   const { holderId, ownerId } = cashFlow;
   const isInPlan = isHolderInPlan(cashFlow, people);
   const isOwn = ownerId === currentPerson.ownerId;
   const author = isOwn ? currentPerson : people.find((person) => person.ownerId === ownerId);
   const tone = people.find(({ id }) => id === holderId)?.role ?? (isInPlan ? 'primary' : 'neutral');
-  const amount = formatCurrency(cashFlow.annualAmount);
   const holderCaption = isInPlan && holderId !== author?.id && describeHolder(holderId);
 
   return (
@@ -68,7 +65,7 @@ export function CashFlowRow({ cashFlow, planYears }) {
         icon={CASH_FLOW_TYPE_ICONS[cashFlow.type]}
         tone={tone}
         title={cashFlow.name}
-        amount={getDuration(cashFlow) === 'once' ? amount : t('common:period.perYear', { amount })}
+        amount={formatCashFlowAmount(cashFlow)}
         onPress={() => navigation.navigate('CashFlowEditor', { cashFlowId: cashFlow.id })}
       >
         <RowTags captions={[describePeriod(cashFlow), holderCaption]} />

@@ -7,9 +7,11 @@ import { listHouseholdRows } from '../../utils/snapshotRows';
 /** Returns the figures of `snapshot` with each `today` amount in the dollars of `year`. */
 function restateFigures({ figures, household, startYear }, year) {
   const factor = (1 + household.inflationPct / 100) ** (year - startYear);
-  const restate = (figure) =>
+  const restateFigure = (figure) =>
     figure?.today === undefined ? figure : { ...figure, today: figure.today * factor };
-  return Object.fromEntries(Object.entries(figures).map(([name, value]) => [name, restate(value)]));
+  return Object.fromEntries(
+    Object.entries(figures).map(([name, value]) => [name, restateFigure(value)]),
+  );
 }
 
 const listAssumptionRows = (plan) => [...listScenarioRows(plan), ...listHouseholdRows(plan)];

@@ -70,7 +70,7 @@ export function JoinScreen({ navigation, route }) {
   function submitCode(submittedCode) {
     Keyboard.dismiss();
     call.reset();
-    if (submittedCode === code) lookup.retry();
+    if (submittedCode === code) lookup.retryLookup();
     else navigation.setParams({ code: submittedCode });
   }
 

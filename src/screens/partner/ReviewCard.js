@@ -19,7 +19,7 @@ import {
   selectPeople,
 } from '../../store';
 import { describeRefusal } from '../../utils/describeRefusal';
-import { DeleteEffect } from '../accounts/DeleteAccountDialog';
+import { DeleteEffect } from '../accounts/DeleteEffect';
 import { OtherAssetsChange } from '../accounts/OtherAssetsChange';
 import { previewSave } from '../accounts/sharingChange';
 

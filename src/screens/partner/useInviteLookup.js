@@ -19,7 +19,7 @@ function readOutcome({ result, refusal }) {
 }
 
 /**
- * Looks up the invite `code`, and again on `retry()`. A lookup that found no server repeats when
+ * Looks up the invite `code`, and again on `retryLookup()`. A lookup that found no server repeats when
  * the connection returns. `status` is idle (no code), loading, slow, found (with `inviterName`) or
  * refused (with `reason`).
  */
@@ -30,12 +30,12 @@ export function useInviteLookup(code) {
   const [outcome, setOutcome] = useState(null);
   const requestKey = `${code}/${retryCount}`;
   const currentOutcome = outcome?.requestKey === requestKey ? outcome : null;
-  const retry = () => setRetryCount((count) => count + 1);
+  const retryLookup = () => setRetryCount((count) => count + 1);
 
   const [wasOffline, setWasOffline] = useState(isOffline);
   if (isOffline !== wasOffline) {
     setWasOffline(isOffline);
-    if (!isOffline && currentOutcome?.reason === 'unreachable') retry();
+    if (!isOffline && currentOutcome?.reason === 'unreachable') retryLookup();
   }
 
   useEffect(() => {
@@ -52,5 +52,5 @@ export function useInviteLookup(code) {
     };
   }, [code, requestKey, dispatch]);
 
-  return { status: code ? 'loading' : 'idle', ...currentOutcome, retry };
+  return { status: code ? 'loading' : 'idle', ...currentOutcome, retryLookup };
 }

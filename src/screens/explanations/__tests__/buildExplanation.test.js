@@ -14,7 +14,7 @@ const createBen = (age, fields) => createRetiree('b', age, { displayLabel: 'Ben'
 const createPension = (amount, fields) =>
   createCashFlow('pension', amount, { id: 'pension', name: 'School pension', ...fields });
 
-function explain(request, { dollarMode = 'today', ...options }) {
+function explainFigure(request, { dollarMode = 'today', ...options }) {
   const plan = createPlan({ strategy: 'conventional', ...options });
   const projection = calculateProjection(plan);
   return buildExplanation(request, { plan, projection, dollarMode, i18n });
@@ -38,16 +38,14 @@ describe('an ending balance', () => {
   const request = { figure: 'netWorth', year: 2028 };
 
   test('starts from the previous row in future dollars', () => {
-    expect(listLines(explain(request, { ...options, dollarMode: 'future' })).slice(0, 3)).toEqual([
-      'End of 2027 $105,000',
-      '+ Investment returns $5,250',
-      '= End of 2028 $110,250',
-    ]);
+    expect(
+      listLines(explainFigure(request, { ...options, dollarMode: 'future' })).slice(0, 3),
+    ).toEqual(['End of 2027 $105,000', '+ Investment returns $5,250', '= End of 2028 $110,250']);
   });
 
   test('subtracts inflation in today’s dollars', () => {
     // 5,250 / 1.025 = 5,122, and 105,000 - 105,000 / 1.025 = 2,561.
-    expect(listLines(explain(request, options)).slice(0, 4)).toEqual([
+    expect(listLines(explainFigure(request, options)).slice(0, 4)).toEqual([
       'End of 2027 $105,000',
       '+ Investment returns $5,122',
       '- Inflation $2,561',
@@ -58,7 +56,7 @@ describe('an ending balance', () => {
 
 describe('a withdrawal', () => {
   test('goes from the year’s costs to the part of one source', () => {
-    const explanation = explain(
+    const explanation = explainFigure(
       { figure: 'roth', year: 2027 },
       {
         people: [createAna(62)],
@@ -83,7 +81,7 @@ describe('a withdrawal', () => {
   });
 
   test('names a required distribution with its divisor', () => {
-    const { sentence } = explain(
+    const { sentence } = explainFigure(
       { figure: 'traditional', year: 2027 },
       { people: [createAna(75)], accounts: [createAccount('tradIra', 246000)] },
     );
@@ -97,7 +95,7 @@ describe('state tax', () => {
 
   test('in New York excludes only the income of the person over 59½', () => {
     const lines = listLines(
-      explain(request, {
+      explainFigure(request, {
         people: [createAna(62), createBen(55)],
         cashFlows: [createPension(30000), createPension(25000, { id: 'other', holderId: 'b' })],
         household: { stateCode: 'NY' },
@@ -112,8 +110,8 @@ describe('state tax', () => {
   test('in Oregon is not estimated, and has no arithmetic', () => {
     const options = { people: [createAna(62)], household: { stateCode: 'OR' } };
 
-    expect(explain(request, options)).toMatchObject({ figure: 'Not estimated', groups: [] });
-    expect(listLines(explain({ figure: 'lifetimeTax' }, options))).toContain(
+    expect(explainFigure(request, options)).toMatchObject({ figure: 'Not estimated', groups: [] });
+    expect(listLines(explainFigure({ figure: 'lifetimeTax' }, options))).toContain(
       'State tax Not estimated',
     );
   });
@@ -121,7 +119,7 @@ describe('state tax', () => {
 
 describe('a health cost', () => {
   const explainHealth = (stateCode, income) =>
-    explain(
+    explainFigure(
       { figure: 'healthCost', year: 2027 },
       {
         people: [createAna(60)],
@@ -151,7 +149,7 @@ describe('a health cost', () => {
 describe('the signal', () => {
   // Ana turns 95 in 2027, so the plan has one row.
   const explainSignal = (balance) =>
-    explain(
+    explainFigure(
       { figure: 'signal' },
       {
         people: [createAna(95)],
@@ -173,7 +171,7 @@ describe('the signal', () => {
 test('a name that looks like a placeholder stays text', () => {
   const displayLabel = '{{age}} $t(titles.signal)';
 
-  const { sentence } = explain(
+  const { sentence } = explainFigure(
     { figure: 'year', year: 2027 },
     { people: [createAna(62, { displayLabel })] },
   );

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { ConfirmDialog, Hint } from '../../components/common';
+import { Hint } from '../../components/common';
 import { useViewer } from '../../hooks/useViewer';
 import { selectOwnAccounts, selectPeople } from '../../store';
 import { OtherAssetsChange } from './OtherAssetsChange';
@@ -21,21 +20,5 @@ export function DeleteEffect({ accountId }) {
       <OtherAssetsChange change={change} />
       {change.type && notJoinedNote && <Hint icon="clock-outline">{notJoinedNote}</Hint>}
     </>
-  );
-}
-
-export function DeleteAccountDialog({ account, ...dialogProps }) {
-  const { t } = useTranslation('accounts');
-
-  return (
-    <ConfirmDialog
-      title={t('confirm.deleteTitle', { name: account.name })}
-      message={t('confirm.deleteMessage')}
-      confirmLabel={t('common:actions.delete')}
-      isDestructive
-      {...dialogProps}
-    >
-      <DeleteEffect accountId={account.id} />
-    </ConfirmDialog>
   );
 }

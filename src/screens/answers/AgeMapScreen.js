@@ -45,7 +45,8 @@ function AgeMapBody({ plan, previewedPartner, navigation }) {
       {previewedPartner && (
         <Notice
           icon="eye-outline"
-          title={t('dashboard:preview.title', { name: previewedPartner.displayLabel })}
+          title={t('dashboard:preview.heading')}
+          message={t('dashboard:preview.title', { name: previewedPartner.displayLabel })}
         />
       )}
       <AgeMapCards key={plan.scenario.id} plan={plan} />

@@ -58,7 +58,7 @@ export function KeyFigures({ plan, projection, onExplain }) {
       value={formatCompactCurrency(amount[dollarMode])}
       suffix={suffix}
       onPress={() => onExplain({ figure })}
-      style={styles.cell}
+      style={[styles.cell, isNarrow && styles.narrowCell]}
     />
   );
 
@@ -84,6 +84,7 @@ export function KeyFigures({ plan, projection, onExplain }) {
 }
 
 const styles = StyleSheet.create({
+  narrowCell: { paddingLeft: spacing.md },
   row: { flexDirection: 'row' },
   cell: {
     flex: 1,

@@ -117,6 +117,12 @@ export const radii = {
 
 export const sizes = { touchTarget: 44, control: 52, floatingButton: 56, sliderThumb: 28 };
 
+/**
+ * Style of the child that fills a wrapping row. It must not use `flexShrink`: Yoga ignores the
+ * `flexBasis` of a row's only child that both grows and shrinks, so that row would never wrap.
+ */
+export const wrappingFill = { flexGrow: 1, maxWidth: '100%' };
+
 export const shadows = {
   card: { boxShadow: '0 4px 16px rgba(35,38,110,0.08)' },
   control: { boxShadow: '0 1px 4px rgba(35,38,110,0.2)' },

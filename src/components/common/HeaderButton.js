@@ -14,7 +14,7 @@ export function HeaderButton(props) {
 
 /**
  * Text button on the gradient. `hasMenu` adds a chevron. `isWide` makes it a rectangle that shares
- * a row equally. `accessibleName` replaces `label` for screen readers.
+ * a row equally; its parent must be that row. `accessibleName` replaces `label` for screen readers.
  */
 export function HeaderPill({ label, accessibleName, icon, hasMenu, isWide, style, ...props }) {
   const backgroundColor = useColor('headerControl');

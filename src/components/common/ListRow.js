@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { spacing, wrappingFill } from '../../constants/theme';
 import { useStackedLayout } from '../theme/useStackedLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -96,8 +96,7 @@ const styles = StyleSheet.create({
   },
   action: { maxWidth: '100%', paddingVertical: spacing.sm },
   main: {
-    flexGrow: 1,
-    flexShrink: 1,
+    ...wrappingFill,
     flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,7 +114,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   // The right column wraps below the text when less than this basis would remain for the text.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 2 },
+  text: { ...wrappingFill, flexBasis: 100, gap: 2 },
   fullWidth: { flexBasis: '100%' },
   value: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { AppText, Card, IconContainer, SignalBadge } from '../../components/common';
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { SIGNAL_ICONS } from '../../constants/icons';
-import { spacing } from '../../constants/theme';
+import { spacing, wrappingFill } from '../../constants/theme';
 import { selectHasDraftRetireAges } from '../../store';
 import { describeAges, describeTrialOutcome } from '../../utils/trialText';
 import { UnsavedAgesBar } from '../shared/UnsavedAgesBar';
@@ -59,5 +59,5 @@ export function AgeChoiceCard({ plan, personIds, ages, map, dollarMode }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  text: { ...wrappingFill, flexBasis: 130 },
 });

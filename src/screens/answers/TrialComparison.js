@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartLegend, NetWorthChart } from '../../components/charts';
 import { AppText, DividedList, InsetPanel, SignalBadge } from '../../components/common';
-import { spacing } from '../../constants/theme';
+import { spacing, wrappingFill } from '../../constants/theme';
 import { applyScenarioPatch, calculateProjection } from '../../engine';
 import { getNetWorthPoints } from '../../utils/netWorthPoints';
 import { describeTrialOutcome } from '../../utils/trialText';
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   panel: { paddingVertical: spacing.xs },
   legend: { marginTop: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  text: { ...wrappingFill, flexBasis: 140 },
 });

@@ -181,7 +181,8 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
   },
   stackedCell: { justifyContent: 'center' },
-  cell: { flex: 1, justifyContent: 'center' },
+  // Yoga adds a minimum width to the flex share, which would misalign buttons and plain cells.
+  cell: { flex: 1, minWidth: 0, justifyContent: 'center' },
   differenceColumn: { minWidth: 74, alignItems: 'flex-end' },
   pill: { paddingVertical: 3, paddingHorizontal: spacing.sm, borderRadius: radii.full },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconContainer, KeyValueRow, Metric, Notice, Screen } from '../../components/common';
-import { spacing } from '../../constants/theme';
+import { spacing, wrappingFill } from '../../constants/theme';
 import { formatDate } from '../../utils/format';
 import { RowCard } from './RowCard';
 
@@ -40,6 +40,6 @@ export function ReadOnlyRecord({ record, owner, icon, metric, rows, onBack }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  metric: { flexGrow: 1, flexShrink: 1 },
+  metric: wrappingFill,
   row: { paddingVertical: 14 },
 });

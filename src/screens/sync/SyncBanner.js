@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ButtonRow, HeaderPill, Notice, OfflineBanner } from '../../components/common';
+import { HeaderPill, Notice, OfflineBanner } from '../../components/common';
+import { spacing } from '../../constants/theme';
 import {
   discardEntry,
   dismissNotice,
@@ -29,7 +31,7 @@ function SyncNotice({ notice, followingCount }) {
         onDismiss={isFaulted ? undefined : () => dispatch(dismissNotice(notice.id))}
       />
       {isFaulted && (
-        <ButtonRow>
+        <View style={styles.actions}>
           <HeaderPill
             isWide
             icon="refresh"
@@ -42,7 +44,7 @@ function SyncNotice({ notice, followingCount }) {
             label={t('discard')}
             onPress={() => dispatch(discardEntry(notice.id))}
           />
-        </ButtonRow>
+        </View>
       )}
     </>
   );
@@ -64,3 +66,7 @@ export function SyncBanner() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+});

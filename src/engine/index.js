@@ -1,36 +1,18 @@
+export { getTaxYears, isStateTaxEstimated } from './tax';
 export {
-  calculateBracketRoom,
-  calculateIncomeTax,
-  calculateMarginalRate,
-  calculatePayrollTax,
-  calculateTaxes,
-  createPersonIncome,
-  createTaxRules,
-  getTaxYears,
-  isStateTaxEstimated,
-  itemizeTaxes,
-} from './tax';
-export {
-  calculateHealthGap,
   canRetireBeforeMedicare,
   estimateHealthGap,
   getHealthGapDefaults,
 } from './health/healthGap';
 export { calculateBreakEven, listBreakEvenOptions } from './socialSecurity/breakEven';
-export { calculateSocialSecurity } from './socialSecurity/lifetime';
 export { calculateClaimingMatrix } from './socialSecurity/matrix';
-export {
-  calculateBenefitAtAge,
-  calculatePiaFromBenefit,
-  getFullRetirementAge,
-} from './socialSecurity/pia';
+export { calculateBenefitAtAge, calculatePiaFromBenefit } from './socialSecurity/pia';
 export { calculateSurvivorOutcome } from './socialSecurity/survivor';
 export { getCatchUpAlerts } from './tools/catchUp';
 export { estimateQcd, getQcdDefaults, getQcdEligibility } from './tools/qcd';
-export { calculateSepp, estimateSepp, getSeppDefaults } from './tools/sepp';
+export { estimateSepp, getSeppDefaults } from './tools/sepp';
 export {
   calculateProjection,
-  convertToTodayDollars,
   createTimeline,
   getKeyFigures,
   getMilestones,

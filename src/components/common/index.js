@@ -1,5 +1,4 @@
 export { AppText } from './AppText';
-export { ArithmeticPanel } from './ArithmeticPanel';
 export { PendingBadge, SignalBadge, StatusBadge, VisibilityBadge } from './Badges';
 export { BottomSheet } from './BottomSheet';
 export { Button, ButtonRow, FloatingActionButton } from './Button';

@@ -14,21 +14,18 @@ async function findChangedSummary(transaction, householdId, uid) {
   const household = await readRecord(transaction, householdsRef.doc(householdId));
   if (!household?.memberIds.includes(uid)) return null;
 
+  const people = await readPeople(householdId);
   const storedSummary = await readRecord(transaction, getSummaryRef(householdId, uid));
   const accounts = await readRecords(transaction, accountsQuery);
-  const people = await readHolders(transaction, householdId, accounts);
   const summary = buildSummary(householdId, uid, { accounts, people });
   return isDeepStrictEqual(summary, storedSummary) ? null : summary;
 }
 
-/** Reads the people whom `accounts` name as holders, less those who have left the household. */
-async function readHolders(transaction, householdId, accounts) {
-  const peopleRef = getHouseholdCollection(householdId, 'people');
-  const holderIds = new Set(accounts.map((account) => account.holderId).filter(Boolean));
-  const holders = await Promise.all(
-    [...holderIds].map((holderId) => readRecord(transaction, peopleRef.doc(holderId))),
-  );
-  return holders.filter(Boolean);
+// Needs no lock: the people of a shared plan change only together with the household document,
+// which the transaction has read, and a join rebuilds both summaries.
+async function readPeople(householdId) {
+  const { docs } = await getHouseholdCollection(householdId, 'people').get();
+  return docs.map((document) => document.data());
 }
 
 function getSummaryRef(householdId, uid) {

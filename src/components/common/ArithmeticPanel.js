@@ -30,10 +30,10 @@ function ArithmeticRow({ operator, icon, label, hint, value, isTotal }) {
       aria-label={[spokenOperator, label, value, hint].filter(Boolean).join(', ')}
       style={styles.row}
     >
-      <View style={[styles.operator, { backgroundColor }]}>
+      <View style={[styles.operator, isStacked && styles.largeOperator, { backgroundColor }]}>
         <Icon
           name={icon ?? OPERATOR_ICONS[operator] ?? 'circle-small'}
-          size={14}
+          size={isStacked ? 22 : 14}
           color={isTotal ? 'onPrimary' : 'primary'}
         />
       </View>
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     height: 22,
     borderRadius: radii.full,
   },
+  largeOperator: { width: 32, height: 32, marginTop: spacing.xs },
   fill: { flex: 1 },
   columns: { flexDirection: 'row', gap: spacing.sm },
   termLabel: { fontWeight: '500' },

@@ -36,6 +36,7 @@ export function Button({
   ...props
 }) {
   const { colors } = useAppTheme();
+  const isStacked = useStackedLayout();
   const { color, background, borderWidth } = VARIANTS[variant];
 
   return (
@@ -54,7 +55,7 @@ export function Button({
     >
       {variant === 'gradient' && <Gradient style={[StyleSheet.absoluteFill, styles.gradient]} />}
       <View style={[styles.content, isBusy && styles.invisible]}>
-        {icon && <Icon name={icon} size={20} color={color} />}
+        {icon && !isStacked && <Icon name={icon} size={20} color={color} />}
         <AppText
           variant={isCompact ? 'bodyStrong' : 'titleSmall'}
           color={color}

@@ -40,7 +40,7 @@ export function KeyValueRow({ label, value, valueColor = 'text', onPress }) {
       accessibilityHint={t('explainHint')}
       feedback="fade"
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, styles.pressableRow]}
     >
       {content}
     </Touchable>
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
+  pressableRow: { paddingVertical: spacing.sm },
   labelGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1 },

@@ -15,6 +15,7 @@ import {
 import { spacing } from '../../constants/theme';
 import { useIsPending } from '../../hooks/useIsPending';
 import { selectActiveScenario } from '../../store';
+import { getShortName } from '../../utils/describeScenario';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
 import { formatMonthlyAmount } from '../../utils/formatText';
 import { LifetimeSheet } from './LifetimeSheet';
@@ -29,7 +30,7 @@ const getClaimValues = ({ piaPct, claimYear }) => ({
 function ClaimRow({ claim, axis, person, onSelect }) {
   const { t } = useTranslation('socialSecurity');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const name = person.displayLabel;
+  const name = getShortName(person);
   const options = axis.allOptions
     .filter(({ isDisabled }) => !isDisabled)
     .map((option) => ({

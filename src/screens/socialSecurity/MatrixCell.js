@@ -5,6 +5,7 @@ import { AppText, Icon, Touchable } from '../../components/common';
 import { useAppTheme } from '../../components/theme/useAppTheme';
 import { radii } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
+import { getShortName } from '../../utils/describeScenario';
 import { formatCompactCurrency, formatCurrency, formatPercent } from '../../utils/format';
 
 /** The grid's largest font scale. Above it the cells form a list, whose text scales fully. */
@@ -37,6 +38,7 @@ export function MatrixCell({ cell, peopleById, isStacked, isNarrow, onPress }) {
   const claims = cell.people.map(({ personId, claimAge, piaPct, ownMonthly }) => ({
     hasOwnBenefit: ownMonthly > 0,
     name: peopleById[personId].displayLabel,
+    shortName: getShortName(peopleById[personId]),
     role: peopleById[personId].role,
     age: claimAge,
     percent: formatPercent(piaPct, 0),
@@ -75,7 +77,9 @@ export function MatrixCell({ cell, peopleById, isStacked, isNarrow, onPress }) {
       />
       {isStacked && (
         <AppText {...getTextProps('text')} variant="bodyStrong">
-          {claims.map((claim) => t('matrix.personAge', claim)).join(' · ')}
+          {claims
+            .map(({ shortName, age }) => t('matrix.personAge', { name: shortName, age }))
+            .join(' · ')}
         </AppText>
       )}
       {!isBlank && (
@@ -87,7 +91,7 @@ export function MatrixCell({ cell, peopleById, isStacked, isNarrow, onPress }) {
           >
             {formatCompactCurrency(cell.lifetimeTotal)}
           </AppText>
-          <View style={!isNarrow && styles.line}>
+          <View style={(isStacked || !isNarrow) && styles.line}>
             {claims
               .filter(({ hasOwnBenefit }) => hasOwnBenefit)
               .map(({ role, percent }) => (

@@ -101,6 +101,7 @@ export const MilestoneRow = memo(function MilestoneRow({ milestone, height, peop
         isNumeric={false}
         numberOfLines={1}
         ellipsizeMode="middle"
+        maxFontSizeMultiplier={1.3}
         style={styles.milestoneText}
       >
         {t(`milestones.${type}`, { name: person && getShortName(person) })}

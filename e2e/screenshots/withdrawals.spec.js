@@ -1,14 +1,9 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
-import { DANA, LUIS, PRIYA } from '../../dev/seed/samples';
+import { DANA, LUIS, moveToState, PRIYA } from '../../dev/seed/samples';
 import { captureScreen } from '../support/captureScreen';
 import { pressRadio } from '../support/controls';
 import { expect, getVisibleText, pressButton, test } from '../support/phone';
-import {
-  EARLY_RETIREES,
-  moveToState,
-  openAnnualTable,
-  openIncomeTab,
-} from '../support/withdrawals';
+import { EARLY_RETIREES, openAnnualTable, openIncomeTab } from '../support/withdrawals';
 
 async function captureSheet(page, buttonName, name) {
   await page.getByRole('button', { name: buttonName }).first().click();

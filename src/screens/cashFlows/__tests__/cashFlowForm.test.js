@@ -1,5 +1,5 @@
 import { cashFlowSchema } from '../../../../functions/shared/schemas';
-import { describeAges, getSpanFractions } from '../../../utils/cashFlowPeriod';
+import { describeAgesInYear, getSpanFractions } from '../../../utils/cashFlowPeriod';
 import { createCashFlowSchema, getCashFlowValues, getTemplateValues } from '../cashFlowForm';
 import { TEMPLATES } from '../templates';
 
@@ -53,7 +53,7 @@ test('a household of one keeps the stored survivor share', () => {
 
 test('a year is described by both people’s ages', () => {
   const context = { people: [DANA, LUIS], currentPerson: LUIS, currentYear: 2027 };
-  expect(describeAges(2035, context)).toBe('The year Dana turns 62 and you turn 60.');
+  expect(describeAgesInYear(2035, context)).toBe('The year Dana turns 62 and you turn 60.');
 });
 
 test.each([

@@ -57,6 +57,7 @@ export function clearFunds(funds, holders) {
     holder.traditional = 0;
     holder.penalizedTraditional = 0;
     holder.rothAccounts.balance = 0;
+    holder.rothAccounts.drawnShare = 0;
     holder.recentConversions = 0;
     holder.rothEarnings = 0;
   }
@@ -103,6 +104,7 @@ export function updateWithdrawalIncome(funds, holders, income) {
 
 /** Takes each holder's part of the three Roth sources from that holder's Roth accounts. */
 export function applyRothWithdrawals(funds, holders) {
+  if (funds.roth.drawnShare === 0 && !funds.isPastPenaltyFree) return;
   for (let index = 0; index < holders.length; index += 1) {
     const holder = holders[index];
     let amount = holder.roth * funds.roth.drawnShare;
@@ -111,8 +113,8 @@ export function applyRothWithdrawals(funds, holders) {
         holder.recentConversions * funds.recentConversions.drawnShare +
         holder.rothEarnings * funds.rothEarnings.drawnShare;
     }
-    holder.rothAccounts.drawnShare =
-      amount === 0 ? 0 : Math.min(1, amount / holder.rothAccounts.balance);
-    if (amount > 0) recordRothWithdrawal(holder, amount);
+    if (amount === 0) continue;
+    holder.rothAccounts.drawnShare = Math.min(1, amount / holder.rothAccounts.balance);
+    recordRothWithdrawal(holder, amount);
   }
 }

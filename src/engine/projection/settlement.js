@@ -56,6 +56,11 @@ export function summarizeAccounts(accounts) {
   return { balances, netWorth, unrealizedGains };
 }
 
+function listAges(people, year) {
+  const firstAge = year - people[0].birthYear;
+  return people.length === 1 ? [firstAge] : [firstAge, year - people[1].birthYear];
+}
+
 function getSurplus({ deficit }) {
   return deficit < -DEFICIT_TOLERANCE ? -deficit : 0;
 }
@@ -93,7 +98,7 @@ export function closeYear(simulation, context, outcome) {
 
   return {
     year,
-    ages: simulation.timeline.people.map(({ birthYear }) => year - birthYear),
+    ages: listAges(simulation.timeline.people, year),
     inflationFactor: context.inflationFactor,
     openingNetWorth,
     contributions: deposits.ownContributions + deposits.employerMatch,

@@ -7,12 +7,13 @@ const SUBSIDY_CLIFF_MARGIN = 1;
 
 /** Draws up to `amount` from `source`, and returns the rest. */
 function drawFrom(source, amount) {
-  if (amount <= 0 || source.balance === 0) {
-    source.drawnShare = 0;
-    return amount;
+  const { balance } = source;
+  if (amount < balance) {
+    source.drawnShare = amount / balance;
+    return 0;
   }
-  source.drawnShare = Math.min(1, amount / source.balance);
-  return Math.max(0, amount - source.balance);
+  source.drawnShare = balance === 0 ? 0 : 1;
+  return amount - balance;
 }
 
 /** Draws penalized traditional money up to `fillLimit`, the Roth, the remainder, and the HSA. */

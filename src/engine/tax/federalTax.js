@@ -80,7 +80,8 @@ export function calculateFederalTax(figures, income, summary, recorder) {
 
   const deductions = calculateDeductions(figures, adjustedGrossIncome, seniorCount, recorder);
   const taxableIncome = finalizeTaxableIncome(adjustedGrossIncome - deductions, recorder);
-  const ordinaryTaxableIncome = Math.max(0, taxableIncome - income.longTermGains);
+  const ordinaryTaxableIncome =
+    taxableIncome > income.longTermGains ? taxableIncome - income.longTermGains : 0;
   const federalTax =
     calculateRegularTax(figures, ordinaryTaxableIncome, taxableIncome, recorder) +
     calculateInvestmentIncomeTax(figures, income, adjustedGrossIncome, recorder);

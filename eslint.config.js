@@ -26,7 +26,8 @@ module.exports = defineConfig([
   {
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      // Parsing every imported package is slow, and the bundler reports a missing export too.
+      'import/named': 'error',
+      // Parsing every package that is imported as a namespace is slow.
       'import/namespace': 'off',
       'import/no-unresolved': ['error', { ignore: ['^firebase-(admin|functions)/'] }],
     },

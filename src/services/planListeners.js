@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { collection, doc, limit, onSnapshot, query, where } from 'firebase/firestore';
 
 // Without metadata changes, a listener is not told when the server confirms a cached result.
@@ -45,9 +46,13 @@ function createRecordSources(firestore, { householdId, uid, partnerId }) {
   };
 }
 
+// Decoding is memoized by snapshot, so that a change in one collection decodes no other.
+const decodeEntries = weakMapMemoize((querySnapshot) =>
+  querySnapshot ? querySnapshot.docs.map((document) => [document.id, document.data()]) : [],
+);
+
 function indexById(...querySnapshots) {
-  const documents = querySnapshots.flatMap((snapshot) => snapshot?.docs ?? []);
-  return Object.fromEntries(documents.map((document) => [document.id, document.data()]));
+  return Object.fromEntries(querySnapshots.flatMap((snapshot) => decodeEntries(snapshot)));
 }
 
 function readRecords(snapshots) {

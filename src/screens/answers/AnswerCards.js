@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -84,7 +84,8 @@ const AnswerList = memo(function AnswerList({ plan, projection, answers }) {
 
 /** The answers for the Dashboard's settled `plan`. They are withheld while a slider is dragged. */
 export function AnswerCards({ plan, projection }) {
-  const { isDragging } = useLivePlan();
+  // Deferred, so that the first step of a drag draws the curve before the answers are cleared.
+  const isDragging = useDeferredValue(useLivePlan().isDragging);
   const answers = useSlicedResult(findAnswers, plan, { isPaused: isDragging });
 
   return <AnswerList plan={plan} projection={projection} answers={answers} />;

@@ -1,9 +1,12 @@
+import { Children, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, DividedList, Icon, ListRow } from '../../components/common';
 import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { spacing } from '../../constants/theme';
 
+// More rows than a phone shows at once.
+const INITIAL_ROW_COUNT = 12;
 const ACCESSORY_SIZE = 18;
 /** The width to the right of a pressable row's amount. */
 export const CHEVRON_WIDTH = ACCESSORY_SIZE + spacing.xs;
@@ -13,9 +16,16 @@ export function RecordRow({ icon, ...rowProps }) {
   return <ListRow icon={useNarrowLayout() ? undefined : icon} {...rowProps} />;
 }
 
-/** A `DividedList` of `RecordRow` children. */
+/** A `DividedList` of `RecordRow` children. The rest of a long list mounts after the first paint. */
 export function RecordList({ children }) {
-  return <DividedList inset={useNarrowLayout() ? 0 : undefined}>{children}</DividedList>;
+  const rows = Children.toArray(children);
+  const hasPainted = useDeferredValue(true, rows.length <= INITIAL_ROW_COUNT);
+
+  return (
+    <DividedList inset={useNarrowLayout() ? 0 : undefined}>
+      {hasPainted ? rows : rows.slice(0, INITIAL_ROW_COUNT)}
+    </DividedList>
+  );
 }
 
 /** The line below a row's title: badges as children, then the non-empty `captions`. */

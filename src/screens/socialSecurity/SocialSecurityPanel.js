@@ -1,17 +1,17 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { calculateClaimingMatrix } from '../../engine';
+import { useFocusedPlan } from '../../hooks/useFocusedPlan';
 import { useSaveActiveScenario } from '../../hooks/useSaveActiveScenario';
-import { selectActivePlan, updateActiveScenario } from '../../store';
+import { updateActiveScenario } from '../../store';
 import { BenefitNotices, NoBenefits } from './BenefitNotices';
 import { BreakEvenCard } from './BreakEvenCard';
 import { ClaimAgesCard } from './ClaimAgesCard';
 import { MatrixCard } from './MatrixCard';
 import { SurvivorCard } from './SurvivorCard';
 
-function BenefitCards({ plan }) {
+const BenefitCards = memo(function BenefitCards({ plan }) {
   const { t } = useTranslation('socialSecurity');
   const saveActiveScenario = useSaveActiveScenario();
   const matrix = useMemo(() => calculateClaimingMatrix(plan), [plan]);
@@ -37,11 +37,11 @@ function BenefitCards({ plan }) {
       )}
     </>
   );
-}
+});
 
 /** The cards of the Income tab's Social Security segment, for the active scenario. */
 export function SocialSecurityPanel() {
-  const plan = useSelector(selectActivePlan);
+  const plan = useFocusedPlan();
   if (!plan) return null;
   const hasBenefits = plan.people.some(({ ssPiaMonthly }) => ssPiaMonthly > 0);
   return hasBenefits ? <BenefitCards plan={plan} /> : <NoBenefits />;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { StrategyCard } from './StrategyCard';
 import { SubsidyCard } from './SubsidyCard';
 import { useStrategyComparison } from './useStrategyComparison';
 
-function WithdrawalCards({ comparison, scrollOffset }) {
+const WithdrawalCards = memo(function WithdrawalCards({ comparison, scrollOffset }) {
   const { t } = useTranslation('withdrawals');
   const { plan, projection } = comparison.active;
   const alternatives = Object.fromEntries(
@@ -53,7 +53,7 @@ function WithdrawalCards({ comparison, scrollOffset }) {
       {explanationSheet}
     </>
   );
-}
+});
 
 /** The cards of the Withdrawals segment. `scrollOffset` is the screen's, as a shared value. */
 export function WithdrawalsPanel({ scrollOffset }) {

@@ -1,8 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useSelector } from 'react-redux';
 
 import { applyScenarioPatch, compareStrategies, runToCompletion } from '../../engine';
-import { selectActivePlan } from '../../store';
+import { useFocusedPlan } from '../../hooks/useFocusedPlan';
 
 const getComparison = weakMapMemoize((plan) => {
   if (plan === null || plan.accounts.length === 0) return null;
@@ -18,5 +17,5 @@ const getComparison = weakMapMemoize((plan) => {
  * `active` one among them. It is null while the plan has no account.
  */
 export function useStrategyComparison() {
-  return useSelector((state) => getComparison(selectActivePlan(state)));
+  return getComparison(useFocusedPlan());
 }

@@ -1,7 +1,9 @@
 // Stand-ins for the phone capabilities that a browser lacks.
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createIndexedDbStorage } from './indexedDbStorage';
 
 const CLOCK_OFFSET_KEY = 'dev.clockOffsetMs';
+const LARGE_STORAGE_KEY = 'dev.hasLargeStorage';
 
 const sharedItems = [];
 const linkListeners = new Set();
@@ -67,6 +69,7 @@ export const browserServices = {
     playWarning: ignoreCall,
   },
   DatePicker: BrowserDatePicker,
+  ...(globalThis.localStorage?.getItem(LARGE_STORAGE_KEY) && { storage: createIndexedDbStorage() }),
 };
 
 /** What the end-to-end tests use in place of the phone's share sheet and link handling. */

@@ -1,35 +1,35 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { firestore } from './lib/admin.js';
-import { getHouseholdCollection, householdsRef, readRecord, readRecords } from './lib/documents.js';
+import { getHouseholdCollection, householdsRef, readRecord } from './lib/documents.js';
 import { buildSummary } from './plan/accounts.js';
+
+function getSummaryRef(householdId, uid) {
+  return getHouseholdCollection(householdId, 'shared').doc(uid);
+}
+
+async function readWithoutLock(query) {
+  return (await query.get()).docs.map((document) => document.data());
+}
 
 /**
  * Returns the summary to store, or null if `uid` is not a member or the stored one is current.
  * Writing an unchanged summary could reveal to the partner when a private account was edited.
  * Reads the current accounts instead of the event's data, so event order does not matter.
+ * Locks only the household, against a join or a separation, and the summary, so that the user's
+ * next account write does not wait.
  */
 async function findChangedSummary(transaction, householdId, uid) {
-  const accountsQuery = getHouseholdCollection(householdId, 'accounts').where('ownerId', '==', uid);
   const household = await readRecord(transaction, householdsRef.doc(householdId));
   if (!household?.memberIds.includes(uid)) return null;
 
-  const people = await readPeople(householdId);
   const storedSummary = await readRecord(transaction, getSummaryRef(householdId, uid));
-  const accounts = await readRecords(transaction, accountsQuery);
+  const [accounts, people] = await Promise.all([
+    readWithoutLock(getHouseholdCollection(householdId, 'accounts').where('ownerId', '==', uid)),
+    readWithoutLock(getHouseholdCollection(householdId, 'people')),
+  ]);
   const summary = buildSummary(householdId, uid, { accounts, people });
   return isDeepStrictEqual(summary, storedSummary) ? null : summary;
-}
-
-// Needs no lock: the people of a shared plan change only together with the household document,
-// which the transaction has read, and a join rebuilds both summaries.
-async function readPeople(householdId) {
-  const { docs } = await getHouseholdCollection(householdId, 'people').get();
-  return docs.map((document) => document.data());
-}
-
-function getSummaryRef(householdId, uid) {
-  return getHouseholdCollection(householdId, 'shared').doc(uid);
 }
 
 export const updateSharedSummary = onDocumentWritten(
@@ -41,13 +41,13 @@ export const updateSharedSummary = onDocumentWritten(
 
     const findChange = (transaction) => findChangedSummary(transaction, householdId, ownerId);
 
-    // A join or a replayed queue emits many events, most of which change nothing. A read-only
-    // transaction detects that without locking the user's accounts.
-    if (!(await firestore.runTransaction(findChange, { readOnly: true }))) return;
-
-    await firestore.runTransaction(async (transaction) => {
-      const summary = await findChange(transaction);
-      if (summary) transaction.set(getSummaryRef(householdId, ownerId), summary);
-    });
+    // Most events of a join or a replayed queue change nothing, and end at the first check. The
+    // check repeats after a write, since an account can have changed between its read and commit.
+    while (await firestore.runTransaction(findChange, { readOnly: true })) {
+      await firestore.runTransaction(async (transaction) => {
+        const summary = await findChange(transaction);
+        if (summary) transaction.set(getSummaryRef(householdId, ownerId), summary);
+      });
+    }
   },
 );

@@ -11,7 +11,7 @@ import { announceOnIos } from './useAnnouncement';
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
 /** Height of the tab bar plus the floating button, which the snackbar must not cover. */
-const BOTTOM_CLEARANCE = 116;
+const BOTTOM_CLEARANCE = 128;
 
 const SnackbarContext = createContext(null);
 

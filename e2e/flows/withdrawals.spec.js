@@ -1,5 +1,6 @@
 import { seedCouple, seedPlan } from '../../dev/seed';
 import { DANA, LUIS, moveToState, PRIYA } from '../../dev/seed/samples';
+import { dragSlider } from '../support/ageSlider';
 import { pressRadio, parseDigits } from '../support/controls';
 import { getCurve } from '../support/dashboard';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
@@ -51,6 +52,18 @@ test('acceptance check 9: the table of a plan in Oregon has no state tax estimat
 
   await expect(getVisibleText(page, 'State tax not estimated')).toBeInViewport();
   await expect(getCell(page, 'State tax', 2027)).toHaveText('Not estimated');
+});
+
+test('the Income tab reflects a slider released while it was hidden', async ({ openPhone }) => {
+  const page = await openIncomeTab(openPhone, await seedPlan(PRIYA));
+  const strategies = page.getByRole('radiogroup', { name: 'Withdrawal strategy' });
+  const textAt65 = await strategies.textContent();
+
+  await openTab(page, 'Plan');
+  await dragSlider(page, { fromAge: 65, toAge: 70 });
+  await openTab(page, 'Income');
+
+  await expect(strategies).not.toHaveText(textAt65);
 });
 
 test('changing the state changes the curve and the table', async ({ openPhone }) => {

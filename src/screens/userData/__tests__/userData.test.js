@@ -5,9 +5,9 @@ import { fillFields, pressButton, pressControl } from '../../../../dev/jest/user
 import { seedPlan, seedUser } from '../../../../dev/seed';
 import { PRIYA } from '../../../../dev/seed/samples';
 
-async function openUserData({ sample = PRIYA, overrides } = {}) {
+async function openUserData({ sample = PRIYA } = {}) {
   const user = await seedPlan(sample);
-  const { services } = await renderApp({ user, overrides });
+  const { services } = await renderApp({ user });
   await pressControl('tab', 'More');
   await pressButton('Privacy and your data');
   return { user, services };
@@ -41,8 +41,8 @@ describe('Export', () => {
 
 describe('UserData', () => {
   it('reports a file that the phone cannot write', async () => {
-    const share = { shareFile: () => Promise.reject(new Error('ENOSPC')) };
-    await openUserData({ overrides: { share } });
+    const { services } = await openUserData();
+    services.share.shareFile = () => Promise.reject(new Error('ENOSPC'));
 
     await pressButton(/^Export all my data/);
 

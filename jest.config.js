@@ -5,7 +5,7 @@ require('./dev/jest/setEnvironment');
 
 const TEST_TIMEOUT_MS = 120000;
 const EMULATOR_TESTS = '**/__tests__/**/*.emulator.test.js';
-const RETRY_SETUP = '<rootDir>/dev/jest/retryOnce.js';
+const RETRY_SETUP = '<rootDir>/dev/jest/retryEmulatorFaults.js';
 const UI_DIRECTORIES = ['components', 'hooks', 'navigation', 'screens'].map(
   (directory) => `<rootDir>/src/${directory}/`,
 );

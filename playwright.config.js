@@ -11,8 +11,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  // Seeds run under Node, and so meet the emulator fault described in dev/jest/retryOnce.js.
-  retries: process.env.CI ? 1 : 0,
+  // Seeds run under Node, and so meet the faults described in dev/jest/retryEmulatorFaults.js.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120000,
   expect: { timeout: 20000 },
   reporter: 'list',

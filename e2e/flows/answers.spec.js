@@ -4,6 +4,7 @@ import { dragSlider, holdSlider } from '../support/ageSlider';
 import { getAnswer, readAnswer } from '../support/answers';
 import { parseDigits } from '../support/controls';
 import { getSignal, expectSliderAge } from '../support/dashboard';
+import { PHONE_SIZES, setPhoneSize } from '../support/browser';
 import { expect, getField, getVisibleText, openTab, pressButton, test } from '../support/phone';
 import { chooseAction } from '../support/scenarios';
 
@@ -123,4 +124,15 @@ test('a square of the age map sets the sliders and predicts the signal', async (
   await expectSliderAge(page, 'Dana', 59);
   await expectSliderAge(page, 'Luis', 60);
   await expect(getSignal(page, 'Runs short')).toHaveAccessibleName(new RegExp(reason));
+});
+
+test('a square of the age map is a 44 pt target on the smallest phone', async ({ openPhone }) => {
+  const page = await openPhone({ user: await seedPlan({ ...DANA, partner: LUIS.person }) });
+  await setPhoneSize(page, PHONE_SIZES.small);
+  await pressButton(page, /^Retirement-age map/);
+  const cells = page.getByRole('button', { name: /^Dana \d+, Luis \d+: / });
+
+  await expect(cells).toHaveCount(5 * 7);
+  const { width, height } = await cells.first().boundingBox();
+  expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
 });

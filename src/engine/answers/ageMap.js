@@ -4,17 +4,22 @@ import { tryPatch } from './trials';
 const AXIS_LENGTH = 7;
 
 /** Centers the ages on the person's choice, and shifts them to stay inside the allowed range. */
-function createAxis({ id, retireAge, minimumAge, maximumAge }) {
-  const length = Math.min(AXIS_LENGTH, maximumAge - minimumAge + 1);
-  const centeredAge = retireAge - Math.floor(AXIS_LENGTH / 2);
+function createAxis({ id, retireAge, minimumAge, maximumAge }, maxLength) {
+  const length = Math.min(maxLength, maximumAge - minimumAge + 1);
+  const centeredAge = retireAge - Math.floor(maxLength / 2);
   const firstAge = Math.max(minimumAge, Math.min(centeredAge, maximumAge - length + 1));
   const ages = Array.from({ length }, (_, index) => firstAge + index);
   return { personId: id, selectedAge: retireAge, ages };
 }
 
-/** Returns the `{ columns, rows }` of `createAgeMap` without projecting. A missing axis is null. */
-export function createAgeAxes(plan) {
-  const [columns = null, rows = null] = listAdjustablePeople(plan).map(createAxis);
+/**
+ * Returns the `{ columns, rows }` of `createAgeMap` without projecting. A missing axis is null.
+ * A lower `columnCount` returns a subrange of the map's columns.
+ */
+export function createAgeAxes(plan, columnCount = AXIS_LENGTH) {
+  const [columns = null, rows = null] = listAdjustablePeople(plan).map((person, index) =>
+    createAxis(person, index === 0 ? columnCount : AXIS_LENGTH),
+  );
   return { columns, rows };
 }
 

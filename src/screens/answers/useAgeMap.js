@@ -1,9 +1,14 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { applyScenarioPatch, createAgeAxes, createAgeMap } from '../../engine';
 import { canExtendMap, isOnMap } from './ageMapCells';
 import { useSlicedResult } from './useSlicedResult';
+
+// Below this window width, seven columns would make a cell narrower than a 44 pt touch target.
+const MIN_FULL_MAP_WIDTH = 386;
+const NARROW_COLUMN_COUNT = 5;
 
 /**
  * Returns the `axes`, the `map` (null while it is calculated) and `recenterMap` (null unless it would
@@ -16,9 +21,14 @@ export function useAgeMap(savedPlan, ages) {
     () => applyScenarioPatch(savedPlan, { retireAges: centerAges }),
     [savedPlan, centerAges],
   );
-  const axes = createAgeAxes(plan);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_MAP_WIDTH;
+  const columnCount = isNarrow ? NARROW_COLUMN_COUNT : undefined;
+  const axes = createAgeAxes(plan, columnCount);
   if (!isOnMap(axes, ages) && !shallowEqual(ages, centerAges)) setCenterAges(ages);
-  const centeredAxes = createAgeAxes(applyScenarioPatch(savedPlan, { retireAges: ages }));
+  const centeredAxes = createAgeAxes(
+    applyScenarioPatch(savedPlan, { retireAges: ages }),
+    columnCount,
+  );
 
   return {
     axes,

@@ -1,16 +1,18 @@
-export { getTaxYears, isStateTaxEstimated } from './tax';
+export { calculateIncomeTax, getTaxYears, isStateTaxEstimated } from './tax';
 export {
+  calculateHealthGap,
   canRetireBeforeMedicare,
   estimateHealthGap,
   getHealthGapDefaults,
 } from './health/healthGap';
 export { calculateBreakEven, listBreakEvenOptions } from './socialSecurity/breakEven';
+export { calculateSocialSecurity } from './socialSecurity/lifetime';
 export { calculateClaimingMatrix } from './socialSecurity/matrix';
 export { calculateBenefitAtAge, calculatePiaFromBenefit } from './socialSecurity/pia';
 export { calculateSurvivorOutcome } from './socialSecurity/survivor';
 export { getCatchUpAlerts } from './tools/catchUp';
 export { estimateQcd, getQcdDefaults, getQcdEligibility } from './tools/qcd';
-export { estimateSepp, getSeppDefaults } from './tools/sepp';
+export { calculateSepp, estimateSepp, getSeppDefaults } from './tools/sepp';
 export {
   calculateProjection,
   createTimeline,

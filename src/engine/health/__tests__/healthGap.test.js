@@ -1,6 +1,7 @@
 import { createPerson, createPlan } from '../../__tests__/benefitFixtures';
 import { calculateProjection } from '../../projection';
-import { calculateHealthGap, estimateHealthGap, getHealthGapDefaults } from '../healthGap';
+import { calculateHealthGap } from '../..';
+import { estimateHealthGap, getHealthGapDefaults } from '../healthGap';
 import cases from './cases/healthGap.json';
 
 test.each(cases)('$id matches the reference', ({ expected, ...input }) => {

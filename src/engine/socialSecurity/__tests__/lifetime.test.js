@@ -1,4 +1,4 @@
-import { calculateSocialSecurity } from '../lifetime';
+import { calculateSocialSecurity } from '../..';
 import cases from './cases/socialSecurity.json';
 
 describe.each(cases)('$id', ({ people, expected }) => {

@@ -1,4 +1,4 @@
-import { calculateIncomeTax, getTaxYears } from '..';
+import { calculateIncomeTax, getTaxYears } from '../..';
 import referenceCases from './cases/income-tax-cases.json';
 
 const TOLERANCE_DOLLARS = 1;

@@ -1,5 +1,6 @@
 import { createPerson, createPlan } from '../../__tests__/benefitFixtures';
-import { calculateSepp, estimateSepp, getSeppDefaults, getSeppLockEndDate } from '../sepp';
+import { calculateSepp } from '../..';
+import { estimateSepp, getSeppDefaults, getSeppLockEndDate } from '../sepp';
 import cases from './cases/sepp.json';
 
 test.each(cases.filter(({ balance }) => balance))('$id has the reference amounts', (seppCase) => {

@@ -4,9 +4,13 @@ import { collection, doc, getDocs, onSnapshot, writeBatch } from 'firebase/fires
 
 import { ACCOUNT_DEFAULTS, SCENARIO_DEFAULTS } from '../../functions/shared/limits';
 import { redactAccounts } from '../../functions/shared/redactAccounts';
-import { getReferenceOffset } from '../referenceDate';
+import { REFERENCE_TIME } from '../referenceDate';
 
 const CASH_FLOW_DEFAULTS = { endYear: null, isInflationAdjusted: true, survivorPct: 0 };
+const HOUR_MS = 3_600_000;
+
+// Scenarios are listed by createdAt, so each gets a distinct one, earlier than the app's clock.
+let lastCreatedAt = REFERENCE_TIME - HOUR_MS;
 
 /** Returns `{ self, partner, joint }`: the person id of each holder that a sample can name. */
 export async function readHolderIds(firestore, householdId, role) {
@@ -43,7 +47,7 @@ function waitForSummary(firestore, { householdId, uid, holderIds }, accounts) {
 /** Writes the accounts, cash flows and scenarios of `sample`, and returns them as stored. */
 export async function seedRecords(firestore, member, sample) {
   const { uid, householdId, holderIds } = member;
-  const updatedAt = Date.now() + getReferenceOffset();
+  const updatedAt = REFERENCE_TIME;
   const createRecord = (fields) => ({ id: randomUUID(), householdId, updatedAt, ...fields });
   const createHeldRecord = ({ holder = 'self', ...fields }) =>
     createRecord({ ownerId: uid, holderId: holderIds[holder], ...fields });
@@ -57,12 +61,12 @@ export async function seedRecords(firestore, member, sample) {
     cashFlows: (sample.cashFlows ?? []).map((cashFlow) =>
       createHeldRecord({ ...CASH_FLOW_DEFAULTS, ...cashFlow }),
     ),
-    scenarios: (sample.scenarios ?? []).map((scenario, index) =>
+    scenarios: (sample.scenarios ?? []).map((scenario) =>
       createRecord({
         ...SCENARIO_DEFAULTS,
         ...scenario,
         createdBy: uid,
-        createdAt: updatedAt + index,
+        createdAt: (lastCreatedAt += 1),
         retireAges: keyByPersonId(scenario.retireAges),
         claimAges: keyByPersonId(scenario.claimAges),
       }),

@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { RetirementAgeGrid } from '../../components/charts';
 import { AppText, Button, Card, Divider, SignalBadge } from '../../components/common';
-import { useNarrowLayout } from '../../components/theme/useNarrowLayout';
 import { SIGNAL_ICONS } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { createTimeline } from '../../engine';
@@ -19,7 +18,6 @@ import { useAgeMap } from './useAgeMap';
 export function AgeMapCards({ plan }) {
   const { t } = useTranslation('answers');
   const dispatch = useDispatch();
-  const isNarrow = useNarrowLayout();
   const dollarMode = useSelector(selectDollarMode);
   const ages = useSelector(selectRetireAges);
   const { axes, map, recenterMap } = useAgeMap(plan, ages);
@@ -43,7 +41,7 @@ export function AgeMapCards({ plan }) {
 
   return (
     <>
-      <Card style={[styles.card, isNarrow && styles.narrowCard]}>
+      <Card style={styles.card}>
         <RetirementAgeGrid
           columnAxis={describeAxis(axes.columns)}
           rowAxis={axes.rows ? describeAxis(axes.rows) : undefined}
@@ -86,6 +84,5 @@ export function AgeMapCards({ plan }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: 10 },
-  narrowCard: { paddingHorizontal: 6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
 });
